@@ -1,0 +1,19 @@
+const MEGABYTE = 1024 * 1024;
+
+export const MAX_TITLE_LENGTH = 200;
+export const MAX_DISPLAY_NAME_LENGTH = 80;
+export const MAX_LET_GO_REASON_LENGTH = 500;
+export const MAX_TAG_LENGTH = 100;
+export const MAX_TAG_COUNT = 100;
+export const MAX_DOCUMENT_BYTES = MEGABYTE;
+export const MAX_DOCUMENT_DEPTH = 32;
+export const MAX_PUSH_BATCH_SIZE = 500;
+export const MAX_PUSH_BATCH_BYTES = 8 * MEGABYTE;
+export const MAX_ATTACHMENT_BYTES = 10 * MEGABYTE;
+export const MAX_SHEET_ELEMENT_COUNT = 5000;
+export const MAX_COMPANION_INPUT_LENGTH = 10_000;
+export const MAX_RETROSPECTIVE_DAYS = 366;
+export const MAX_IMPORT_FILE_BYTES = 20 * MEGABYTE;
+export const MAX_BACKUP_PART_BYTES = 100 * MEGABYTE;
+export const SIGN_IN_CODE_LENGTH = 6;
+export const TRASH_RETENTION_DAYS = 30;
