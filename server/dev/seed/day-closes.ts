@@ -1,0 +1,3 @@
+import type { SeedBuilder } from './seed-builder';
+
+export const seedDayCloses: (seed: SeedBuilder) => void = () => {};

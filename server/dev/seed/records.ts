@@ -1,0 +1,3 @@
+import type { SeedBuilder } from './seed-builder';
+
+export const seedRecords: (seed: SeedBuilder) => void = () => {};

@@ -1,0 +1,3 @@
+import type { RoutesPlugin } from '../../context';
+
+export const retrospectiveRoutes: RoutesPlugin = async () => {};

@@ -1,0 +1,76 @@
+import type { EntityType, StoredEntity } from '@dayleaf/core';
+import { sql } from 'drizzle-orm';
+import type { Executor } from '../../db/database';
+import { ENTITY_SQL } from './entity-sql';
+
+type StoredEntityRow = Pick<StoredEntity, 'entityId' | 'revision' | 'fields' | 'fieldWrites'>;
+
+/** Returns the rows and tombstones that exist among `entityIds`. */
+export async function loadStoredEntities(
+  executor: Executor,
+  ownerId: string,
+  entityType: EntityType,
+  entityIds: string[],
+): Promise<StoredEntity[]> {
+  const { table, entityJson } = ENTITY_SQL[entityType];
+  const ids = sql.param(entityIds);
+  const { rows } = await executor.execute<StoredEntityRow>(sql`
+    select id as "entityId", revision::float8, ${entityJson} as fields, field_writes as "fieldWrites"
+    from ${table} where owner_id = ${ownerId} and id = any(${ids}::uuid[])
+    union all
+    select entity_id, revision::float8, null, '[]' from tombstones
+    where owner_id = ${ownerId} and entity_id = any(${ids}::uuid[]) and entity_type = ${entityType}`);
+  return rows.map((row) => ({ ...row, entityType }));
+}
+
+async function upsertRows(
+  executor: Executor,
+  ownerId: string,
+  entityType: EntityType,
+  entities: StoredEntity[],
+): Promise<void> {
+  const { table, columnNames, recordDefinition, upsertAssignments } = ENTITY_SQL[entityType];
+  const rows = entities.map(({ entityId, revision, fields, fieldWrites }) => ({
+    ...fields,
+    ownerId,
+    id: entityId,
+    revision,
+    fieldWrites,
+    jsonLength: JSON.stringify(fields).length,
+  }));
+  await executor.execute(sql`
+    insert into ${table} (${columnNames})
+    select * from json_to_recordset(${JSON.stringify(rows)}) as input (${recordDefinition})
+    on conflict (owner_id, id) do update set ${upsertAssignments}`);
+}
+
+async function replaceRowsWithTombstones(
+  executor: Executor,
+  ownerId: string,
+  entityType: EntityType,
+  entities: StoredEntity[],
+): Promise<void> {
+  const ids = sql.param(entities.map((entity) => entity.entityId));
+  const revisions = sql.param(entities.map((entity) => entity.revision));
+  await executor.execute(
+    sql`delete from ${ENTITY_SQL[entityType].table} where owner_id = ${ownerId} and id = any(${ids}::uuid[])`,
+  );
+  await executor.execute(sql`
+    insert into tombstones (owner_id, entity_type, entity_id, revision)
+    select ${ownerId}, ${entityType}, * from unnest(${ids}::uuid[], ${revisions}::bigint[])
+    on conflict (owner_id, entity_id, entity_type) do update set revision = excluded.revision`);
+}
+
+/** Writes `entities`, which are of `entityType` and have distinct ids. */
+export async function saveStoredEntities(
+  executor: Executor,
+  ownerId: string,
+  entityType: EntityType,
+  entities: StoredEntity[],
+): Promise<void> {
+  const liveEntities = entities.filter((entity) => entity.fields !== null);
+  const purgedEntities = entities.filter((entity) => entity.fields === null);
+  if (liveEntities.length > 0) await upsertRows(executor, ownerId, entityType, liveEntities);
+  if (purgedEntities.length > 0)
+    await replaceRowsWithTombstones(executor, ownerId, entityType, purgedEntities);
+}

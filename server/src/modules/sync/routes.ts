@@ -1,0 +1,40 @@
+import { MAX_PUSH_BATCH_BYTES } from '@dayleaf/core';
+import type { RoutesPlugin } from '../../context';
+import { errorResponses } from '../../schemas';
+import { pullChanges } from './pull-service';
+import { pushMutations } from './push-service';
+import {
+  pullQuerySchema,
+  pullResponseSchema,
+  pushRequestSchema,
+  pushResponseSchema,
+} from './schemas';
+
+export const syncRoutes: RoutesPlugin = async (app, { context }) => {
+  app.post(
+    '/sync/push',
+    {
+      bodyLimit: MAX_PUSH_BATCH_BYTES,
+      schema: {
+        operationId: 'pushMutations',
+        body: pushRequestSchema,
+        response: { 200: pushResponseSchema, ...errorResponses },
+      },
+    },
+    async (request) => ({ results: await pushMutations(context, request.accountId, request.body) }),
+  );
+
+  app.get(
+    '/sync/pull',
+    {
+      schema: {
+        operationId: 'pullChanges',
+        querystring: pullQuerySchema,
+        response: { 200: pullResponseSchema, ...errorResponses },
+      },
+      // Rows were validated on push, and validating a page again costs five times its serialization.
+      serializerCompiler: () => (page) => JSON.stringify(page),
+    },
+    (request) => pullChanges(context.database, request.accountId, request.query.cursor),
+  );
+};

@@ -1,0 +1,14 @@
+import { defineConfig } from 'tsup';
+
+export default defineConfig({
+  entry: {
+    server: 'src/server.ts',
+    migrate: 'src/migrate.ts',
+    'rotate-sync-epoch': 'src/rotate-sync-epoch.ts',
+  },
+  format: 'esm',
+  target: 'node20',
+  clean: true,
+  // @dayleaf/core exports TypeScript source, which Node cannot load.
+  noExternal: ['@dayleaf/core'],
+});
