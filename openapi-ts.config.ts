@@ -1,0 +1,12 @@
+import { defineConfig } from '@hey-api/openapi-ts';
+
+export default defineConfig({
+  input: './server/openapi.json',
+  output: './shared/api/generated',
+  plugins: [
+    { name: '@hey-api/client-axios', throwOnError: true },
+    '@hey-api/typescript',
+    // There is no global client: every call names the client of the account that it acts for.
+    { name: '@hey-api/sdk', client: false },
+  ],
+});

@@ -1,0 +1,98 @@
+import { addCalendarDays, getInstantRange, toUtcMidnight, type CalendarDate } from '@dayleaf/core';
+import { and, eq, gte, inArray, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
+import type { Item, ItemStatus, ItemType } from '@/shared/api/generated';
+import type { Database } from './database';
+import { items } from './schema/entities';
+
+export interface PageRequest {
+  offset: number;
+  limit: number;
+}
+
+/** What a list row shows: an item, and the project that it has a card in. */
+export interface ItemListEntry {
+  item: Item;
+  projectTitle: string | null;
+  /** Set when the row stands for one day of a routine. */
+  occurrence?: { date: CalendarDate; isDone: boolean; isSkipped: boolean; streak: number };
+}
+
+const projectTitle = sql<string | null>`(
+  select projects.title from board_elements
+  join sheets on sheets.id = board_elements.sheet_id
+  join projects on projects.id = sheets.project_id
+  where board_elements.item_id = items.id and board_elements.deleted_at is null
+    and sheets.deleted_at is null and projects.deleted_at is null
+  limit 1)`;
+
+/** The columns that make a query on `items` return `ItemListEntry` rows. */
+export const ITEM_LIST_COLUMNS = { item: items, projectTitle };
+
+/** Matches items outside Trash. It is the prefix of every list index, so start each condition with it. */
+export function matchItems(types: ItemType[], statuses: ItemStatus[]): SQL | undefined {
+  return and(isNull(items.deletedAt), inArray(items.type, types), inArray(items.status, statuses));
+}
+
+/** Matches items due from `startDate` (null for no lower bound) to `endDate`, both included. */
+export function matchDueRange(
+  startDate: CalendarDate | null,
+  endDate: CalendarDate,
+  timeZone: string,
+): SQL | undefined {
+  const timedRange = getInstantRange(startDate ?? endDate, endDate, timeZone);
+  const timedStartAt = startDate ? timedRange.startAt : '';
+  const allDayStartAt = startDate ? toUtcMidnight(startDate).toISOString() : '';
+  const allDayEndAt = toUtcMidnight(addCalendarDays(endDate, 1)).toISOString();
+  return and(
+    // The outer bounds cover both kinds of due date, so that SQLite reads one index range.
+    gte(items.dueAt, timedStartAt < allDayStartAt ? timedStartAt : allDayStartAt),
+    lt(items.dueAt, timedRange.endAt > allDayEndAt ? timedRange.endAt : allDayEndAt),
+    or(
+      and(eq(items.allDay, true), gte(items.dueAt, allDayStartAt), lt(items.dueAt, allDayEndAt)),
+      and(
+        eq(items.allDay, false),
+        gte(items.dueAt, timedStartAt),
+        lt(items.dueAt, timedRange.endAt),
+      ),
+    ),
+  );
+}
+
+export async function hasAnyItem({ orm }: Database): Promise<boolean> {
+  const rows = await orm
+    .select({ id: items.id })
+    .from(items)
+    .where(isNull(items.deletedAt))
+    .limit(1);
+  return rows.length > 0;
+}
+
+/** Returns the open items of `types` that are due on or before `date`, earliest first. */
+export function listOpenItemsDueBy(
+  { orm }: Database,
+  types: ItemType[],
+  date: CalendarDate,
+  timeZone: string,
+): Promise<ItemListEntry[]> {
+  return orm
+    .select(ITEM_LIST_COLUMNS)
+    .from(items)
+    .where(and(matchItems(types, ['open']), matchDueRange(null, date, timeZone)))
+    .orderBy(items.dueAt, items.createdAt);
+}
+
+export function listItemsCompletedOn(
+  { orm }: Database,
+  types: ItemType[],
+  date: CalendarDate,
+  timeZone: string,
+): Promise<ItemListEntry[]> {
+  const { startAt, endAt } = getInstantRange(date, date, timeZone);
+  return orm
+    .select(ITEM_LIST_COLUMNS)
+    .from(items)
+    .where(
+      and(matchItems(types, ['done']), gte(items.closedAt, startAt), lt(items.closedAt, endAt)),
+    )
+    .orderBy(items.closedAt);
+}

@@ -1,0 +1,13 @@
+// Collects drizzle-kit's SQL files into one JSON file, which Metro, Jest and Node can all import.
+import { writeFileSync } from 'node:fs';
+import { readMigrationFiles } from 'drizzle-orm/migrator';
+
+const MIGRATIONS_DIRECTORY = 'repositories/migrations';
+
+const statementsByVersion = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIRECTORY }).map(
+  (migration) => migration.sql.map((statement) => statement.trim()),
+);
+writeFileSync(
+  `${MIGRATIONS_DIRECTORY}/statements.json`,
+  `${JSON.stringify(statementsByVersion, null, 2)}\n`,
+);

@@ -1,0 +1,3 @@
+export function NativePhotoViewer(): null {
+  return null;
+}

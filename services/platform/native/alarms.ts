@@ -1,0 +1,5 @@
+import type { AlarmScheduler } from '../alarms';
+
+export function createNativeAlarmScheduler(): AlarmScheduler {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { WidgetPublisher } from '../widgets';
+
+export function createNativeWidgetPublisher(): WidgetPublisher {
+  return {};
+}

@@ -1,0 +1,50 @@
+import { applyChangedFields } from '@dayleaf/core';
+import type { Transaction } from '@/repositories/database';
+import { deleteEntityRows, saveEntityRows } from '@/repositories/entities';
+import { getUnappliedMutations } from '@/repositories/outbox';
+import type { Entity, EntityType } from '@/shared/api/entities';
+import type { EntityChange } from '@/shared/api/generated';
+import { groupBy } from '@/shared/utils/collections';
+
+async function applyChangesOfType(
+  transaction: Transaction,
+  entityType: EntityType,
+  changes: EntityChange[],
+): Promise<void> {
+  const mutationsByEntityId = await getUnappliedMutations(
+    transaction,
+    entityType,
+    changes.map((change) => change.entityId),
+  );
+  const entities: Entity[] = [];
+  const purgedIds: string[] = [];
+
+  for (const { entityId, entity: pulledEntity } of changes) {
+    const localMutations = mutationsByEntityId.get(entityId) ?? [];
+    if (
+      pulledEntity === null ||
+      localMutations.some((mutation) => mutation.operation === 'purge')
+    ) {
+      // Unsent text stays in the outbox, and the server turns it into a recovered copy.
+      purgedIds.push(entityId);
+      continue;
+    }
+    let entity = pulledEntity;
+    for (const { changedFields, updatedAt } of localMutations)
+      entity = applyChangedFields(entityType, entity, { ...changedFields, updatedAt });
+    entities.push(entity);
+  }
+
+  await saveEntityRows(transaction, entityType, entities);
+  await deleteEntityRows(transaction, entityType, purgedIds);
+}
+
+/** Stores pulled rows. Local fields that the server has not applied stay over the pulled ones. */
+export async function applyPulledChanges(
+  transaction: Transaction,
+  changes: EntityChange[],
+): Promise<void> {
+  for (const [entityType, changesOfType] of groupBy(changes, (change) => change.entityType)) {
+    await applyChangesOfType(transaction, entityType, changesOfType);
+  }
+}
