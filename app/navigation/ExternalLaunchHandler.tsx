@@ -1,0 +1,3 @@
+export function ExternalLaunchHandler(): null {
+  return null;
+}

@@ -1,0 +1,12 @@
+import type { ExpoConfig } from 'expo/config';
+import { version } from '../package.json';
+
+const config: ExpoConfig = {
+  name: 'Dayleaf',
+  slug: 'dayleaf-preview',
+  version,
+  platforms: ['web'],
+  experiments: { reactCompiler: true },
+};
+
+export default config;

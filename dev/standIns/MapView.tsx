@@ -1,0 +1,3 @@
+export function StandInMapView(): null {
+  return null;
+}

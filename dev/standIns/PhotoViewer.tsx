@@ -1,0 +1,3 @@
+export function StandInPhotoViewer(): null {
+  return null;
+}

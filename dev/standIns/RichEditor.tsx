@@ -1,0 +1,3 @@
+export function StandInRichEditor(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { AlarmScheduler } from '@/services/platform/alarms';
+
+export function createStandInAlarmScheduler(): AlarmScheduler {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Biometrics } from '@/services/platform/biometrics';
+
+export function createStandInBiometrics(): Biometrics {
+  return {};
+}

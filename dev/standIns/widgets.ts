@@ -1,0 +1,5 @@
+import type { WidgetPublisher } from '@/services/platform/widgets';
+
+export function createStandInWidgetPublisher(): WidgetPublisher {
+  return {};
+}

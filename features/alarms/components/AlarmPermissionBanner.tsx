@@ -1,0 +1,3 @@
+export function AlarmPermissionBanner(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AppLockSettings(): null {
+  return null;
+}

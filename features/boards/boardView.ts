@@ -1,0 +1,58 @@
+// What the Kanban and canvas views take from the screen around them. The owner's board and a
+// public board render the same views, so these types hold only what a viewer may see.
+import type { Ref } from 'react';
+import type { Database } from '@/repositories/database';
+import type { BoardElement, ElementKind, Item, Sheet } from '@/shared/api/generated';
+
+export type VisibleSheet = Pick<Sheet, 'id' | 'title' | 'columns' | 'mode'>;
+
+export type VisibleElement = Pick<
+  BoardElement,
+  'id' | 'kind' | 'itemId' | 'x' | 'y' | 'w' | 'h' | 'content' | 'parentId' | 'collapsed' | 'order'
+> &
+  Partial<Pick<BoardElement, 'groupId' | 'archivedAt' | 'revision'>>;
+
+/** What a card draws of its item. */
+export interface CardItem extends Pick<
+  Item,
+  'id' | 'type' | 'title' | 'status' | 'columnStatusId' | 'priority' | 'dueAt' | 'allDay' | 'tags'
+> {
+  checklist: { checkedCount: number; totalCount: number };
+  linkCount?: number;
+}
+
+export interface BoardEditing {
+  /** Runs `command` in one transaction, as one undo step. Resolves to false when it fails. */
+  runEdit(command: (database: Database) => Promise<unknown>): Promise<boolean>;
+  selectedIds: ReadonlySet<string>;
+  /** True in the toolbar's Select mode, where a tap toggles an element. */
+  isSelecting: boolean;
+  /** Selects `elementIds` and the other members of their groups. */
+  setSelectedIds(elementIds: string[]): void;
+  toggleSelected(elementId: string): void;
+  openItem(itemId: string): void;
+  /** Opens the menu of actions that all kinds share: copy, duplicate, archive, delete and so on. */
+  openElementMenu(elementId: string): void;
+}
+
+export interface BoardViewHandle {
+  /** Scrolls or pans until the element is in view. */
+  revealElement(elementId: string): void;
+  /** Adds a card for an existing item at a point in the window, or at a free position when it is null. */
+  dropItem(itemId: string, windowPoint: { x: number; y: number } | null): void;
+  /** Begins creating an element. Kanban takes only `card`. */
+  addElement(kind: ElementKind): void;
+}
+
+export interface BoardViewProps {
+  ref?: Ref<BoardViewHandle>;
+  sheet: VisibleSheet;
+  /** Filtered and sorted for display. An element that did not change keeps its identity. */
+  elements: VisibleElement[];
+  /** Holds the item of every card in `elements`. An item that did not change keeps its identity. */
+  itemsById: Readonly<Record<string, CardItem>>;
+  /** The elements that Find matches, and the current one. */
+  matches?: { elementIds: ReadonlySet<string>; activeElementId: string | null };
+  /** Null on a read-only board, where no account may be signed in. */
+  editing: BoardEditing | null;
+}

@@ -1,0 +1,3 @@
+import type { BoardViewProps } from '@/features/boards/boardView';
+
+export const CanvasView: (props: BoardViewProps) => null = () => null;

@@ -1,0 +1,3 @@
+export function QuickCaptureSheet(): null {
+  return null;
+}

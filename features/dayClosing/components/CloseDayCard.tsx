@@ -1,0 +1,3 @@
+export function CloseDayCard(): null {
+  return null;
+}

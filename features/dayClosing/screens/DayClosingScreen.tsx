@@ -1,0 +1,5 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+
+export const DayClosingScreen: (
+  props: StaticScreenProps<{ date?: string } | undefined>,
+) => null = () => null;

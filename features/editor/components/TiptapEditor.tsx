@@ -1,0 +1,3 @@
+export function TiptapEditor(): null {
+  return null;
+}

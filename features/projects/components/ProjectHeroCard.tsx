@@ -1,0 +1,3 @@
+export function ProjectHeroCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+
+export const RoutineScreen: (props: StaticScreenProps<{ itemId: string }>) => null = () => null;

@@ -1,0 +1,17 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+export interface ToastAction {
+  label: string;
+  onPress(): void;
+}
+
+export function showToast(message: string, action?: ToastAction): void {
+  Toast.show({ type: 'notice', text1: message, props: { action } });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showErrorToast(message: string): void {
+  Toast.show({ type: 'error', text1: message });
+  AccessibilityInfo.announceForAccessibility(message);
+}
