@@ -3,6 +3,7 @@ import { and, eq, gte, inArray, isNull, lt, or, sql, type SQL } from 'drizzle-or
 import type { Item, ItemStatus, ItemType } from '@/shared/api/generated';
 import type { Database } from './database';
 import { items } from './schema/entities';
+import { TRASHED_PROJECT_IDS } from './trashedContainers';
 
 export interface PageRequest {
   offset: number;
@@ -22,7 +23,7 @@ const projectTitle = sql<string | null>`(
   join sheets on sheets.id = board_elements.sheet_id
   join projects on projects.id = sheets.project_id
   where board_elements.item_id = items.id and board_elements.deleted_at is null
-    and sheets.deleted_at is null and projects.deleted_at is null
+    and sheets.deleted_at is null and projects.id not in ${TRASHED_PROJECT_IDS}
   limit 1)`;
 
 /** The columns that make a query on `items` return `ItemListEntry` rows. */

@@ -1,4 +1,10 @@
-import { createDueFields, getDueTime, listAttachmentIds, type CalendarDate } from '@dayleaf/core';
+import {
+  createDueFields,
+  getCalendarDate,
+  getDueTime,
+  listAttachmentIds,
+  type CalendarDate,
+} from '@dayleaf/core';
 import type { Database } from '@/repositories/database';
 import type { Item } from '@/shared/api/generated';
 import {
@@ -8,38 +14,86 @@ import {
   type EntityFields,
   type NewEntity,
 } from './entities';
+import { getDefaultAlarmAt, getMovedAlarmAt } from './itemAlarms';
+import { getRuleDays, getUpdatedRuleHistory } from './routineRules';
+
+interface UpdateItemOptions {
+  baseRevision?: number;
+  /** Defaults to the time zone of the JavaScript runtime. */
+  timeZone?: string;
+}
+
+function getRuntimeTimeZone(): string {
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
 
 /** A reminder's alarm defaults to its due time. */
 export function createItem(database: Database, fields: NewEntity<'item'>): Promise<Item> {
-  const defaultAlarmAt = fields.type === 'reminder' && !fields.allDay ? fields.dueAt : undefined;
-  const photos = fields.body ? listAttachmentIds(fields.body, ['photo']) : undefined;
-  return createEntity(database, 'item', { alarmAt: defaultAlarmAt, photos, ...fields });
+  const {
+    alarmAt = getDefaultAlarmAt(fields) ?? undefined,
+    photos = fields.body ? listAttachmentIds(fields.body, ['photo']) : undefined,
+  } = fields;
+  return createEntity(database, 'item', { ...fields, alarmAt, photos });
 }
 
-/** Returns the alarm of `item` moved by as much as its due time moves to `dueAt`. */
-function getMovedAlarmAt(item: Item, dueAt: string | null): string | null {
-  if (item.alarmAt === null || item.dueAt === null || dueAt === null) return item.alarmAt;
-  return new Date(
-    Date.parse(item.alarmAt) + Date.parse(dueAt) - Date.parse(item.dueAt),
-  ).toISOString();
+function addDerivedFields(
+  item: Item,
+  fields: EntityFields<'item'>,
+  timeZone: string | undefined,
+): EntityFields<'item'> {
+  const { body, dueAt, allDay = item.allDay, routineRule } = fields;
+  const allFields = { ...fields };
+  if (body !== undefined) allFields.photos = listAttachmentIds(body, ['photo']);
+  if (dueAt !== undefined && fields.alarmAt === undefined)
+    allFields.alarmAt = getMovedAlarmAt(item, { dueAt, allDay }, timeZone ?? getRuntimeTimeZone());
+  if (routineRule !== undefined) {
+    const today = getCalendarDate(new Date(), timeZone ?? getRuntimeTimeZone());
+    allFields.routineRuleHistory ??= getUpdatedRuleHistory(item, routineRule, today);
+  }
+  return allFields;
 }
 
-/** Updates an item and the fields that follow from `fields`: `photos`, and `alarmAt` unless it is given. */
+/**
+ * Updates an item and the fields that follow from `fields`: `photos`, and unless they are given,
+ * `alarmAt` and `routineRuleHistory`.
+ */
 export function updateItem(
   database: Database,
   itemId: string,
   fields: EntityFields<'item'>,
-  options?: { baseRevision?: number },
+  { baseRevision, timeZone }: UpdateItemOptions = {},
 ): Promise<Item> {
   return database.runTransaction(async (transaction) => {
-    const derivedFields: EntityFields<'item'> = {};
-    if (fields.body !== undefined) derivedFields.photos = listAttachmentIds(fields.body, ['photo']);
-    if (fields.dueAt !== undefined)
-      derivedFields.alarmAt = getMovedAlarmAt(
-        await getEntity(transaction, 'item', itemId),
-        fields.dueAt,
-      );
-    return updateEntity(transaction, 'item', itemId, { ...derivedFields, ...fields }, options);
+    const item = await getEntity(transaction, 'item', itemId);
+    const allFields = addDerivedFields(item, fields, timeZone);
+    return updateEntity(transaction, 'item', itemId, allFields, { baseRevision });
+  });
+}
+
+/** Creates an open copy. The copy of a routine starts no earlier than today, so it has no missed days. */
+export function duplicateItem(database: Database, itemId: string): Promise<Item> {
+  return database.runTransaction(async (transaction) => {
+    const item = await getEntity(transaction, 'item', itemId);
+    let { routineRule } = item;
+    if (routineRule) {
+      const today = getCalendarDate(new Date(), getRuntimeTimeZone());
+      if (routineRule.startDate < today)
+        routineRule = { ...routineRule, days: getRuleDays(routineRule), startDate: today };
+    }
+    return createItem(transaction, {
+      type: item.type,
+      title: item.title,
+      body: item.body,
+      columnStatusId: item.columnStatusId,
+      priority: item.priority,
+      dueAt: item.dueAt,
+      allDay: item.allDay,
+      alarmAt: item.alarmAt,
+      tags: item.tags,
+      linkedItemIds: item.linkedItemIds,
+      place: item.place,
+      routineRule,
+    });
   });
 }
 
@@ -98,10 +152,7 @@ export function moveItemToDate(
 ): Promise<Item> {
   return database.runTransaction(async (transaction) => {
     const item = await getEntity(transaction, 'item', itemId);
-    return updateItem(
-      transaction,
-      itemId,
-      createDueFields(date, getDueTime(item, timeZone), timeZone),
-    );
+    const dueFields = createDueFields(date, getDueTime(item, timeZone), timeZone);
+    return updateItem(transaction, itemId, dueFields, { timeZone });
   });
 }
