@@ -3,6 +3,7 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import type { Config } from './config';
 import type { Database } from './db/database';
 import type { Mailer } from './mailer';
+import type { CompanionEngine } from './modules/companion/engines/engine';
 import type { AccountEvents } from './plugins/account-events';
 
 /** What `buildApp` needs from outside. The dev entry and the tests pass their own. */
@@ -11,6 +12,8 @@ export interface AppDependencies {
   database: Database;
   logger: FastifyBaseLogger;
   mailer: Mailer;
+  /** Replaces the engine that `config` selects. */
+  companionEngine?: CompanionEngine;
 }
 
 /** What routes, services and jobs work with. */

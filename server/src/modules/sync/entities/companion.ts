@@ -1,6 +1,7 @@
 import { MAX_COMPANION_INPUT_LENGTH } from '@dayleaf/core';
 import { z } from 'zod';
 import { dateSchema, idSchema } from '../../../schemas';
+import { companionCardSchema } from '../../companion/card-schemas';
 import { keySchema, syncedEntitySchema } from './common';
 
 export const retrospectiveSchema = syncedEntitySchema
@@ -11,8 +12,6 @@ export const retrospectiveSchema = syncedEntitySchema
     status: z.enum(['pending', 'ready', 'failed']),
   })
   .meta({ id: 'Retrospective' });
-
-const companionCardSchema = z.looseObject({ id: idSchema }).meta({ id: 'CompanionCard' });
 
 export const companionRequestSchema = syncedEntitySchema
   .extend({

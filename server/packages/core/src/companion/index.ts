@@ -1,0 +1,3 @@
+export * from './permissions';
+export * from './request-limits';
+export * from './retrospective-period';

@@ -1,0 +1,170 @@
+import type { Period } from '@dayleaf/core/companion';
+import { and, between, countDistinct, desc, eq, inArray, type SQL } from 'drizzle-orm';
+import type { Executor } from '../../db/database';
+import {
+  matchClosedStatus,
+  matchDueInPeriod,
+  matchInstantInPeriod,
+  matchLiveRows,
+} from '../../db/item-conditions';
+import {
+  boardElements,
+  dayCloses,
+  items,
+  pages,
+  projects,
+  recordFields,
+  records,
+  retrospectives,
+  routineLogs,
+  sheets,
+} from '../../db/tables/entities';
+import type { EntityByType } from '../sync/entities';
+import type { Retrospective } from '../sync/entities/companion';
+import type { Item } from '../sync/entities/item';
+import type { RecordEntry, RecordField } from '../sync/entities/notebook';
+
+export interface PeriodQuery {
+  ownerId: string;
+  period: Period;
+  timeZone: string;
+}
+
+const PERIOD_ITEM_COLUMNS = {
+  title: items.title,
+  priority: items.priority,
+  tags: items.tags,
+  dueAt: items.dueAt,
+  allDay: items.allDay,
+  closedAt: items.closedAt,
+  letGoReason: items.letGoReason,
+  place: items.place,
+};
+
+export type PeriodItem = Pick<Item, keyof typeof PERIOD_ITEM_COLUMNS>;
+
+/** What an account did in a period. Every list is in chronological order. */
+export interface PeriodActivity {
+  finishedItems: PeriodItem[];
+  letGoItems: PeriodItem[];
+  openItems: PeriodItem[];
+  events: PeriodItem[];
+  memos: PeriodItem[];
+  pages: { title: string }[];
+  /** Finished to-dos by project, most first. */
+  projectCounts: { title: string; count: number }[];
+  routineLogs: Pick<EntityByType['routineLog'], 'itemId' | 'date' | 'done' | 'skipped'>[];
+  dayCloses: Pick<EntityByType['dayClose'], 'date' | 'mood' | 'note'>[];
+  records: Pick<RecordEntry, 'date' | 'values'>[];
+}
+
+export async function findRetrospective(
+  executor: Executor,
+  ownerId: string,
+  retrospectiveId: string,
+): Promise<Retrospective | undefined> {
+  const [retrospective] = await executor
+    .select()
+    .from(retrospectives)
+    .where(and(matchLiveRows(retrospectives, ownerId), eq(retrospectives.id, retrospectiveId)));
+  return retrospective;
+}
+
+export function listRoutines(executor: Executor, ownerId: string): Promise<Item[]> {
+  return executor
+    .select()
+    .from(items)
+    .where(and(matchLiveRows(items, ownerId), eq(items.type, 'routine')))
+    .orderBy(items.title);
+}
+
+export function listRecordFields(executor: Executor, ownerId: string): Promise<RecordField[]> {
+  return executor
+    .select()
+    .from(recordFields)
+    .where(matchLiveRows(recordFields, ownerId))
+    .orderBy(recordFields.order, recordFields.id);
+}
+
+export function listRecords(
+  executor: Executor,
+  ownerId: string,
+  { from, to }: Period,
+): Promise<PeriodActivity['records']> {
+  return executor
+    .select({ date: records.date, values: records.values })
+    .from(records)
+    .where(and(matchLiveRows(records, ownerId), between(records.date, from, to)))
+    .orderBy(records.date);
+}
+
+function countItemsByProject(
+  executor: Executor,
+  ownerId: string,
+  itemCondition: SQL | undefined,
+): Promise<PeriodActivity['projectCounts']> {
+  const count = countDistinct(items.id);
+  return executor
+    .select({ title: projects.title, count })
+    .from(boardElements)
+    .innerJoin(items, and(matchLiveRows(items, ownerId), eq(items.id, boardElements.itemId)))
+    .innerJoin(sheets, and(matchLiveRows(sheets, ownerId), eq(sheets.id, boardElements.sheetId)))
+    .innerJoin(projects, and(matchLiveRows(projects, ownerId), eq(projects.id, sheets.projectId)))
+    .where(and(matchLiveRows(boardElements, ownerId), itemCondition))
+    .groupBy(projects.id, projects.title)
+    .orderBy(desc(count), projects.title);
+}
+
+/** The queries run one after another, so that a retrospective holds one pooled connection at a time. */
+export async function loadPeriodActivity(
+  executor: Executor,
+  { ownerId, period, timeZone }: PeriodQuery,
+): Promise<PeriodActivity> {
+  const { from, to } = period;
+  const listItems = (
+    dateField: 'closedAt' | 'dueAt' | 'createdAt',
+    ...conditions: (SQL | undefined)[]
+  ): Promise<PeriodItem[]> =>
+    executor
+      .select(PERIOD_ITEM_COLUMNS)
+      .from(items)
+      .where(and(matchLiveRows(items, ownerId), ...conditions))
+      .orderBy(items[dateField], items.id);
+  const isClosed = matchInstantInPeriod(items.closedAt, period, timeZone);
+  const isCreated = matchInstantInPeriod(items.createdAt, period, timeZone);
+  const isDue = matchDueInPeriod(period, timeZone);
+  const isFinished = and(isClosed, matchClosedStatus('done'));
+  const isOpen = and(eq(items.status, 'open'), inArray(items.type, ['todo', 'reminder']));
+
+  return {
+    finishedItems: await listItems('closedAt', isFinished),
+    letGoItems: await listItems('closedAt', isClosed, matchClosedStatus('letGo')),
+    openItems: await listItems('dueAt', isDue, isOpen),
+    events: await listItems('dueAt', isDue, eq(items.type, 'event')),
+    memos: await listItems('createdAt', isCreated, eq(items.type, 'memo')),
+    pages: await executor
+      .select({ title: pages.title })
+      .from(pages)
+      .where(
+        and(matchLiveRows(pages, ownerId), matchInstantInPeriod(pages.createdAt, period, timeZone)),
+      )
+      .orderBy(pages.createdAt),
+    projectCounts: await countItemsByProject(executor, ownerId, isFinished),
+    routineLogs: await executor
+      .select({
+        itemId: routineLogs.itemId,
+        date: routineLogs.date,
+        done: routineLogs.done,
+        skipped: routineLogs.skipped,
+      })
+      .from(routineLogs)
+      .where(and(matchLiveRows(routineLogs, ownerId), between(routineLogs.date, from, to)))
+      .orderBy(routineLogs.date),
+    dayCloses: await executor
+      .select({ date: dayCloses.date, mood: dayCloses.mood, note: dayCloses.note })
+      .from(dayCloses)
+      .where(and(matchLiveRows(dayCloses, ownerId), between(dayCloses.date, from, to)))
+      .orderBy(dayCloses.date),
+    records: await listRecords(executor, ownerId, period),
+  };
+}
