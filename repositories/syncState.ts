@@ -9,6 +9,8 @@ export interface SyncState {
   latestRevision: number;
   /** The server's clock at the last pull. Unlike the device's clock, it may decide a purge. */
   serverTimestamp: string;
+  /** Set from a push until the next pull, while `deletedAt` may still be on the device's clock. */
+  hasUnpulledPush?: boolean;
 }
 
 /** Returns null until the first pull. */

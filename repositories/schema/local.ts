@@ -9,6 +9,7 @@ import {
   uniqueIndex,
 } from 'drizzle-orm/sqlite-core';
 import type { EntityType } from '@/shared/api/entities';
+import type { EntityChange } from '@/shared/api/generated';
 
 export const outbox = sqliteTable(
   'outbox',
@@ -27,6 +28,12 @@ export const outbox = sqliteTable(
   },
   (table) => [index('outbox_entity').on(table.entityId), index('outbox_state').on(table.state)],
 );
+
+/** Pulled rows, as the server sent them, whose fields an unapplied mutation hides. */
+export const hiddenChanges = sqliteTable('hidden_changes', {
+  entityId: text().primaryKey(),
+  change: text({ mode: 'json' }).$type<EntityChange>().notNull(),
+});
 
 /** Ids that were purged. The server never accepts them again. */
 export const tombstones = sqliteTable(

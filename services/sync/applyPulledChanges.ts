@@ -1,6 +1,7 @@
 import { applyChangedFields } from '@dayleaf/core';
 import type { Transaction } from '@/repositories/database';
 import { deleteEntityRows, saveEntityRows } from '@/repositories/entities';
+import { replaceHiddenChanges } from '@/repositories/hiddenChanges';
 import { getUnappliedMutations } from '@/repositories/outbox';
 import type { Entity, EntityType } from '@/shared/api/entities';
 import type { EntityChange } from '@/shared/api/generated';
@@ -11,13 +12,11 @@ async function applyChangesOfType(
   entityType: EntityType,
   changes: EntityChange[],
 ): Promise<void> {
-  const mutationsByEntityId = await getUnappliedMutations(
-    transaction,
-    entityType,
-    changes.map((change) => change.entityId),
-  );
+  const pulledIds = changes.map((change) => change.entityId);
+  const mutationsByEntityId = await getUnappliedMutations(transaction, entityType, pulledIds);
   const entities: Entity[] = [];
   const purgedIds: string[] = [];
+  const hiddenChanges = changes.filter((change) => mutationsByEntityId.has(change.entityId));
 
   for (const { entityId, entity: pulledEntity } of changes) {
     const localMutations = mutationsByEntityId.get(entityId) ?? [];
@@ -37,6 +36,7 @@ async function applyChangesOfType(
 
   await saveEntityRows(transaction, entityType, entities);
   await deleteEntityRows(transaction, entityType, purgedIds);
+  await replaceHiddenChanges(transaction, pulledIds, hiddenChanges);
 }
 
 /** Stores pulled rows. Local fields that the server has not applied stay over the pulled ones. */

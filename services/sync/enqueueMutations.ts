@@ -28,6 +28,23 @@ function isSuperseded(earlierMutation: OutboxMutation, change: LocalChange): boo
   );
 }
 
+/** An edit of a rejected field may be its correction, so it carries the rest of that mutation again. */
+function includeRejectedFields(
+  change: LocalChange,
+  earlierMutations: OutboxMutation[],
+): LocalChange {
+  let { changedFields } = change;
+  for (const mutation of [...earlierMutations].reverse()) {
+    const sharesField = Object.keys(change.changedFields).some(
+      (fieldName) => fieldName in mutation.changedFields,
+    );
+    // Stopping at any other mutation keeps older values from overtaking it.
+    if (mutation.state !== 'rejected' || !sharesField) break;
+    changedFields = { ...mutation.changedFields, ...changedFields };
+  }
+  return { ...change, changedFields };
+}
+
 /** Appends `changes`, which have distinct entity ids, to the outbox. */
 export async function enqueueMutations(
   transaction: Transaction,
@@ -41,8 +58,9 @@ export async function enqueueMutations(
   );
   const supersededIds: string[] = [];
 
-  const mutations = changes.map((change): NewOutboxMutation => {
-    const earlierMutations = mutationsByEntityId.get(change.entityId) ?? [];
+  const mutations = changes.map((newChange): NewOutboxMutation => {
+    const earlierMutations = mutationsByEntityId.get(newChange.entityId) ?? [];
+    const change = includeRejectedFields(newChange, earlierMutations);
     supersededIds.push(
       ...earlierMutations
         .filter((mutation) => isSuperseded(mutation, change))

@@ -1,4 +1,5 @@
 import type { Database } from '@/repositories/database';
+import { listUnhiddenChanges } from '@/repositories/hiddenChanges';
 import { getSyncState, saveSyncState } from '@/repositories/syncState';
 import type { ApiClient } from '@/services/api/createApiClient';
 import { pullChanges } from '@/shared/api/generated';
@@ -31,4 +32,10 @@ async function pullNextPage(database: Database, client: ApiClient): Promise<bool
 export async function pullAllChanges(database: Database, client: ApiClient): Promise<void> {
   let hasMore = true;
   while (hasMore) hasMore = await pullNextPage(database, client);
+
+  // A mutation whose response was lost is acknowledged on its retry without a new revision, so
+  // no pull repeats the merged row that the mutation was hiding.
+  await database.runTransaction(async (transaction) =>
+    applyPulledChanges(transaction, await listUnhiddenChanges(transaction)),
+  );
 }

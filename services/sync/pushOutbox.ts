@@ -4,6 +4,7 @@ import {
   MAX_PUSH_BATCH_BYTES,
   MAX_PUSH_BATCH_SIZE,
 } from '@dayleaf/core';
+import { requeueMissingAttachments } from '@/repositories/attachmentReferences';
 import type { Database } from '@/repositories/database';
 import {
   deleteMutations,
@@ -11,7 +12,7 @@ import {
   setMutationState,
   type OutboxMutation,
 } from '@/repositories/outbox';
-import { getDeviceId } from '@/repositories/syncState';
+import { getDeviceId, getSyncState, saveSyncState } from '@/repositories/syncState';
 import type { ApiClient } from '@/services/api/createApiClient';
 import { pushMutations, type MutationResult } from '@/shared/api/generated';
 
@@ -49,6 +50,8 @@ async function sendBatch(
     client,
     body: { deviceId, clientTimestamp: new Date().toISOString(), mutations },
   });
+  if (data.missingAttachmentIds)
+    await requeueMissingAttachments(database, data.missingAttachmentIds);
   return data.results;
 }
 
@@ -58,6 +61,8 @@ function saveResults(database: Database, results: MutationResult[]): Promise<voi
       transaction,
       results.filter((result) => result.status === 'applied').map((result) => result.id),
     );
+    const syncState = await getSyncState(transaction);
+    if (syncState) await saveSyncState(transaction, { ...syncState, hasUnpulledPush: true });
     for (const { id, status, message } of results) {
       if (status !== 'applied') await setMutationState(transaction, id, status, message ?? null);
     }
