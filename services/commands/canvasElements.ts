@@ -1,0 +1,76 @@
+import { normalizeTableRows } from '@dayleaf/core/board';
+import type { Database } from '@/repositories/database';
+import type { BoardElement, ElementContent } from '@/shared/api/generated';
+import { getEntity, updateEntity } from './entities';
+
+/** New values for one element. `content` holds only the keys that change. */
+export type ElementChange = Pick<BoardElement, 'id'> &
+  Partial<
+    Pick<BoardElement, 'x' | 'y' | 'w' | 'h' | 'parentId' | 'order' | 'collapsed' | 'content'>
+  >;
+
+export interface TableCell {
+  rowIndex: number;
+  columnIndex: number;
+}
+
+interface TextChange {
+  elementId: string;
+  /** Absent for the text or title of the element itself. */
+  cell?: TableCell;
+  text: string;
+  /** The text and the element's `revision` when editing began. */
+  baseText: string;
+  baseRevision?: number;
+}
+
+export function getContentText(content: ElementContent, cell?: TableCell): string {
+  return (cell ? content.rows?.[cell.rowIndex]?.[cell.columnIndex] : content.text) ?? '';
+}
+
+/** Extends a table to reach `cell`, whose row or column another device may have removed. */
+export function setContentText(
+  content: ElementContent,
+  text: string,
+  cell?: TableCell,
+): ElementContent {
+  if (!cell) return { ...content, text };
+  const rows = normalizeTableRows(content.rows);
+  const cells = rows[cell.rowIndex] ?? [];
+  cells[cell.columnIndex] = text;
+  if (cell.rowIndex >= rows.length) rows.push(cells);
+  return { ...content, rows: normalizeTableRows(rows) };
+}
+
+export function updateElements(database: Database, changes: ElementChange[]): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    for (const { id, ...fields } of changes) {
+      if (fields.content) {
+        const { content } = await getEntity(transaction, 'boardElement', id);
+        fields.content = { ...content, ...fields.content };
+      }
+      await updateEntity(transaction, 'boardElement', id, fields);
+    }
+  });
+}
+
+/**
+ * Writes `text` into the stored content, so another device's colour or other cells are kept. If
+ * that device changed the same text, the server keeps both; if it deleted the element, this restores it.
+ */
+export function saveElementText(
+  database: Database,
+  { elementId, cell, text, baseText, baseRevision }: TextChange,
+): Promise<BoardElement> {
+  return database.runTransaction(async (transaction) => {
+    const { content } = await getEntity(transaction, 'boardElement', elementId);
+    const hasConflict = getContentText(content, cell) !== baseText;
+    return updateEntity(
+      transaction,
+      'boardElement',
+      elementId,
+      { content: setContentText(content, text, cell), deletedAt: null },
+      hasConflict ? { baseRevision } : {},
+    );
+  });
+}
