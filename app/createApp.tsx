@@ -1,5 +1,5 @@
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import type { ComponentType, ReactElement } from 'react';
+import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { AppLockGate } from '@/features/appLock/components/AppLockGate';
 import { ErrorBoundary } from '@/features/recovery/components/ErrorBoundary';
 import type { PlatformAdapters } from '@/services/platform/PlatformAdapters';
@@ -7,6 +7,7 @@ import { createSessionManager } from '@/services/session/sessionManager';
 import { AccountProviders } from './AccountProviders';
 import { AppProviders } from './AppProviders';
 import { AppNavigation } from './navigation/AppNavigation';
+import { resetInitialUrl } from './navigation/linking';
 import { startDeviceServices } from './startDeviceServices';
 import { StartupGate } from './StartupGate';
 
@@ -17,6 +18,8 @@ export function createApp(platform: PlatformAdapters): ComponentType {
   void preventAutoHideAsync();
 
   return function App(): ReactElement {
+    // Android can start a new activity, with a new URL, in a process that is still running.
+    useEffect(() => resetInitialUrl, []);
     return (
       <AppProviders platform={platform} sessionManager={sessionManager}>
         <ErrorBoundary>

@@ -7,6 +7,7 @@ import { DisplayNameScreen } from '@/features/accounts/screens/DisplayNameScreen
 import { SignInScreen } from '@/features/accounts/screens/SignInScreen';
 import { QuickCaptureSheet } from '@/features/capture/components/QuickCaptureSheet';
 import { AccountContext, useSessionState } from '@/services/session/SessionContext';
+import { useTrashPurge } from '@/services/trash/useTrashPurge';
 import { ExternalLaunchHandler } from './ExternalLaunchHandler';
 import { MainTabs } from './MainTabs';
 import { itemScreens } from './screens/itemScreens';
@@ -29,6 +30,7 @@ function useHasSavedAccounts(): boolean {
 
 function RootLayout({ children }: { children: ReactNode }): ReactElement {
   const isSignedIn = useIsSignedIn();
+  useTrashPurge();
   return (
     <BottomSheetModalProvider>
       {children}

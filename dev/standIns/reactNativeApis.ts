@@ -27,3 +27,6 @@ window.addEventListener(
 for (const eventName of ['online', 'offline'])
   window.addEventListener(eventName, () => NetInfo.refresh());
 NetInfo.configure({ reachabilityShouldRun: () => false });
+
+// A multiline TextInput grows with its text on a phone.
+document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content; }</style>');

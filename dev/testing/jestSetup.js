@@ -12,6 +12,7 @@ jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheetMock'));
+jest.mock('expo-key-event', () => ({ useKeyEventListener: jest.fn() }));
 
 jest.mock('expo-localization', () => ({
   getLocales: jest.fn(() => [

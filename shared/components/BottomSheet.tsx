@@ -13,7 +13,8 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, MAX_CONTENT_WIDTH, Radius, Spacing } from '@/shared/constants/layout';
 import { SHEET_SPRING } from '@/shared/constants/motion';
@@ -60,6 +61,19 @@ function Handle(): ReactElement {
   return <View style={useStyles().handle} />;
 }
 
+/** The library's props that make a sheet look and move like the others. */
+export const SHEET_APPEARANCE = {
+  // An accessible container would hide its children from screen readers.
+  accessible: false,
+  accessibilityRole: null,
+  accessibilityLabel: null,
+  keyboardBlurBehavior: 'restore',
+  enableBlurKeyboardOnGesture: true,
+  animationConfigs: SHEET_SPRING,
+  backgroundComponent: Background,
+  handleComponent: Handle,
+} as const;
+
 function PresentedSheet({
   isOpen,
   onClose,
@@ -80,7 +94,7 @@ function PresentedSheet({
     const modal = modalRef.current;
     isPresentedRef.current = true;
     // A keyboard that belongs to the screen below would cover the sheet.
-    Keyboard.dismiss();
+    void KeyboardController.dismiss();
     modal?.present();
     return () => {
       isPresentedRef.current = false;
@@ -108,19 +122,12 @@ function PresentedSheet({
   return (
     <BottomSheetModal
       ref={modalRef}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
+      {...SHEET_APPEARANCE}
       stackBehavior="push"
       enableDynamicSizing={!height}
       snapPoints={height ? [height] : undefined}
       topInset={insets.top + Spacing.lg}
-      keyboardBlurBehavior="restore"
-      enableBlurKeyboardOnGesture
-      animationConfigs={SHEET_SPRING}
       backdropComponent={Backdrop}
-      backgroundComponent={Background}
-      handleComponent={Handle}
       style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
       onDismiss={() => isPresentedRef.current && onClose()}
     >

@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { CloseDayCard } from '@/features/dayClosing/components/CloseDayCard';
 import { ItemList } from '@/features/items/components/ItemList';
+import { UnsavedDraftBanner } from '@/features/items/components/UnsavedDraftBanner';
 import { ProjectHeroCard } from '@/features/projects/components/ProjectHeroCard';
+import { ITEM_LIST_TOPICS } from '@/repositories/items';
 import { loadTodayItems } from '@/repositories/today';
 import { useLocalQuery } from '@/services/hooks/useLocalQuery';
 import type { ItemType } from '@/shared/api/generated';
@@ -20,7 +22,7 @@ export function HomeScreen(): ReactElement {
     refetch,
   } = useLocalQuery({
     queryKey: ['todayItems', today, timeZone],
-    topics: ['item', 'routineLog', 'boardElement', 'project'],
+    topics: [...ITEM_LIST_TOPICS, 'routineLog'],
     load: (database) => loadTodayItems(database, today, timeZone),
   });
   const visibleEntries = selectedType
@@ -41,6 +43,7 @@ export function HomeScreen(): ReactElement {
             onSelect={setSelectedType}
           />
           <SyncBanner />
+          <UnsavedDraftBanner />
         </>
       }
       emptyState={<TodayEmptyState selectedType={selectedType} />}

@@ -2,6 +2,10 @@ import { MAX_SHEET_ELEMENT_COUNT, resolveMutation } from '@dayleaf/core';
 import type { AppContext } from '../../context';
 import type { Executor } from '../../db/database';
 import { revokeSharingOfRemovedProjects } from '../sharing/push-effects';
+import {
+  deleteUnreferencedAttachments,
+  listReferencedAttachmentIds,
+} from '../trash/attachment-references';
 import { purgeDependentEntities } from '../trash/purge-dependents';
 import { applyMutations } from './apply-mutations';
 import { loadProcessedResults, saveProcessedResults } from './processed-mutations';
@@ -64,10 +68,13 @@ export async function pushMutations(
       ...resolveMutation(mutation, origin),
       id: mutation.id,
     }));
+    const purges = resolvedMutations.filter((mutation) => mutation.operation === 'purge');
+    const attachmentIds = await listReferencedAttachmentIds(transaction.executor, ownerId, purges);
     const outcomes = await applyMutations(transaction, ownerId, resolvedMutations);
 
     const changedEntities = [...outcomes.values()].flatMap((outcome) => outcome.nextEntity ?? []);
     await purgeDependentEntities(transaction, ownerId, changedEntities);
+    await deleteUnreferencedAttachments(transaction.executor, ownerId, attachmentIds);
     await revokeSharingOfRemovedProjects(context, transaction, ownerId, changedEntities);
 
     const newResults = resolvedMutations.flatMap((mutation): MutationResult[] => {

@@ -1,6 +1,7 @@
 import { MAX_PUSH_BATCH_BYTES } from '@dayleaf/core';
 import type { RoutesPlugin } from '../../context';
 import { errorResponses } from '../../schemas';
+import { findMissingAttachmentIds } from '../trash/attachment-references';
 import { pullChanges } from './pull-service';
 import { pushMutations } from './push-service';
 import {
@@ -21,7 +22,18 @@ export const syncRoutes: RoutesPlugin = async (app, { context }) => {
         response: { 200: pushResponseSchema, ...errorResponses },
       },
     },
-    async (request) => ({ results: await pushMutations(context, request.accountId, request.body) }),
+    async ({ accountId, body }) => {
+      const results = await pushMutations(context, accountId, body);
+      const validMutations = body.mutations.filter(
+        (_, index) => results[index]?.status !== 'rejected',
+      );
+      const missingAttachmentIds = await findMissingAttachmentIds(
+        context.database,
+        accountId,
+        validMutations,
+      );
+      return missingAttachmentIds.length > 0 ? { results, missingAttachmentIds } : { results };
+    },
   );
 
   app.get(

@@ -38,7 +38,13 @@ const mutationResultSchema = z
   .meta({ id: 'MutationResult' });
 
 export const pushResponseSchema = z
-  .object({ results: z.array(mutationResultSchema) })
+  .object({
+    results: z.array(mutationResultSchema),
+    missingAttachmentIds: z
+      .array(idSchema)
+      .optional()
+      .describe('Attachments that the mutations reference and the server lacks, if any'),
+  })
   .meta({ id: 'PushResponse' });
 
 export const pullQuerySchema = z.object({
