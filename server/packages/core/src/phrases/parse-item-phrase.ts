@@ -1,46 +1,91 @@
-import { casual } from 'chrono-node/en';
-import type { CalendarDate, WallClockTime } from '../calendar-date';
-import type { RecurrenceRule } from '../recurrence';
-import { getCalendarDate, getTimeZoneOffsetMinutes, getWallClockTime } from '../time-zone';
+import {
+  addCalendarDays,
+  listCalendarDates,
+  type CalendarDate,
+  type WallClockTime,
+} from '../calendar-date';
+import { isRuleOccurrence, type RecurrenceRule } from '../recurrence';
+import { getCalendarDate } from '../time-zone';
+import { findDue, type DuePhrase, type PhraseOptions } from './find-due';
+import { findRecurrence, type RecurrencePhrase } from './find-recurrence';
+import { parseLeadIn, type PhraseItemType } from './lead-in';
+import { findPriority, findTags, type PhrasePriority } from './markers';
+import { getMatchSpan, maskSpans, removeSpans } from './spans';
+import { findAllMatches } from './vocabulary/pattern';
+import { capitalizeTitle, collapseWhitespace, straightenApostrophes } from './wording';
 
-export interface PhraseOptions {
-  referenceTime: Date | string;
-  timeZone: string;
-  locale: string;
-}
+export type { PhraseOptions };
 
 export interface ParsedItemPhrase {
   title: string;
   /** `title` with the date and time words left in, for when the user removes the date. */
   titleWithDateText: string;
-  type: 'todo' | 'routine' | 'memo' | 'reminder' | 'event';
+  type: PhraseItemType;
   dueDate: CalendarDate | null;
   dueTime: WallClockTime | null;
-  priority: 'none' | 'low' | 'medium' | 'high';
+  priority: PhrasePriority;
   tags: string[];
   routineRule: RecurrenceRule | null;
   hasUnresolvedDate: boolean;
 }
 
-export function parseItemPhrase(
-  text: string,
+// Quotations, links and email addresses are taken literally.
+const LITERAL_TEXT =
+  /["“][^"“”]{1,200}["”]|\b(?:https?:\/\/|www\.)\S+|\b[\w.+-]{1,64}@[a-z][\w.-]+/;
+const DAILY: RecurrencePhrase = { freq: 'daily', interval: 1, days: [], spans: [] };
+const MAX_DAYS_TO_FIRST_OCCURRENCE = 31;
+
+/** Starts the rule on its first matching day, from which "every other Tuesday" then counts. */
+function createRoutineRule(
+  { freq, interval, days }: RecurrencePhrase,
+  due: DuePhrase,
   { referenceTime, timeZone }: PhraseOptions,
-): ParsedItemPhrase {
-  const instant = new Date(referenceTime);
-  const [match] = casual.parse(
-    text,
-    { instant, timezone: getTimeZoneOffsetMinutes(instant, timeZone) },
-    { forwardDate: true },
+): RecurrenceRule {
+  const earliestDate =
+    (due.hasExplicitDate && due.date) || getCalendarDate(referenceTime, timeZone);
+  const rule = { freq, days, interval, startDate: earliestDate, time: due.time };
+  const startDate =
+    listCalendarDates(
+      earliestDate,
+      addCalendarDays(earliestDate, MAX_DAYS_TO_FIRST_OCCURRENCE),
+    ).find((date) => isRuleOccurrence({ ...rule, interval: 1 }, date)) ?? earliestDate;
+  return { ...rule, startDate };
+}
+
+/** Reads an item from English text such as "Remind me to pay rent next Monday 9am #home". */
+export function parseItemPhrase(text: string, options: PhraseOptions): ParsedItemPhrase {
+  const phrase = collapseWhitespace(text);
+  const literalSpans = findAllMatches(phrase, LITERAL_TEXT).map(getMatchSpan);
+  const searchText = maskSpans(straightenApostrophes(phrase), literalSpans);
+
+  const { tags, spans: tagSpans } = findTags(searchText);
+  const { priority, spans: prioritySpans } = findPriority(maskSpans(searchText, tagSpans));
+  const markerSpans = [...tagSpans, ...prioritySpans];
+  const undatedLeadIn = parseLeadIn(removeSpans(phrase, markerSpans));
+  const titleWithDateText = capitalizeTitle(undatedLeadIn.subject);
+  const common = { titleWithDateText, priority, tags };
+  // A date in a memo is part of what it says.
+  if (undatedLeadIn.type === 'memo') {
+    const noDate = { dueDate: null, dueTime: null, routineRule: null, hasUnresolvedDate: false };
+    return { ...common, ...noDate, type: 'memo', title: titleWithDateText };
+  }
+
+  const unmarkedText = maskSpans(searchText, markerSpans);
+  const recurrence =
+    findRecurrence(unmarkedText) ?? (undatedLeadIn.type === 'routine' ? DAILY : null);
+  const recurrenceSpans = recurrence?.spans ?? [];
+  const due = findDue(maskSpans(unmarkedText, recurrenceSpans), { ...options, recurrence });
+  const leadIn = parseLeadIn(
+    removeSpans(phrase, [...markerSpans, ...recurrenceSpans, ...due.spans]),
   );
+  const routineRule = recurrence && createRoutineRule(recurrence, due, options);
   return {
-    title: text.replace(match?.text ?? '', '').trim(),
-    titleWithDateText: text.trim(),
-    type: 'todo',
-    dueDate: match ? getCalendarDate(match.date(), timeZone) : null,
-    dueTime: match?.start.isCertain('hour') ? getWallClockTime(match.date(), timeZone) : null,
-    priority: 'none',
-    tags: [],
-    routineRule: null,
-    hasUnresolvedDate: false,
+    ...common,
+    title: capitalizeTitle(leadIn.subject),
+    type: routineRule ? 'routine' : (leadIn.type ?? 'todo'),
+    dueDate: due.isUnresolved ? null : (routineRule?.startDate ?? due.date),
+    dueTime: due.time,
+    routineRule,
+    hasUnresolvedDate: due.isUnresolved,
   };
 }
