@@ -33,6 +33,14 @@ const TEXT_SELECTORS: { [Type in EntityType]?: (entity: Entity<Type>) => Searcha
   dayClose: (dayClose) => ({ title: '', details: [dayClose.note] }),
 };
 
+/** Returns the indexed text of `entity` as the user wrote it. */
+export function getSearchableText<Type extends EntityType>(
+  entityType: Type,
+  entity: Entity<Type>,
+): SearchableText {
+  return TEXT_SELECTORS[entityType]?.(entity) ?? { title: '', details: [] };
+}
+
 export async function deleteSearchEntries(
   { orm }: Transaction,
   entityType: EntityType,

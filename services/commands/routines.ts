@@ -3,12 +3,14 @@ import type { Database } from '@/repositories/database';
 import { findEntity } from '@/repositories/entities';
 import { createEntity, updateEntity } from './entities';
 
+export type RoutineLogState = 'done' | 'skipped' | 'open';
+
 /** Writes the one log that a routine has for `date`. */
 export function logRoutineDay(
   database: Database,
   itemId: string,
   date: CalendarDate,
-  state: 'done' | 'skipped' | 'open',
+  state: RoutineLogState,
 ): Promise<void> {
   const id = getRoutineLogId(itemId, date);
   const fields = { done: state === 'done', skipped: state === 'skipped', deletedAt: null };

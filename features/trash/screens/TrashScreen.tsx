@@ -1,3 +1,95 @@
-export function TrashScreen(): null {
-  return null;
+import { TRASH_RETENTION_DAYS } from '@dayleaf/core';
+import { getTrashCutoff } from '@dayleaf/core/trash';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import type { Database } from '@/repositories/database';
+import { listTrashEntries, TRASH_ENTITY_TYPES, type TrashEntry } from '@/repositories/trash';
+import { restoreFromTrash } from '@/services/commands/trash';
+import { useCommand } from '@/services/hooks/useCommand';
+import { useLocalQuery } from '@/services/hooks/useLocalQuery';
+import { Button } from '@/shared/components/Button';
+import { EmptyState } from '@/shared/components/EmptyState';
+import { StackHeader } from '@/shared/components/Header';
+import { QueryView } from '@/shared/components/QueryView';
+import { Screen } from '@/shared/components/Screen';
+import { useToday } from '@/shared/hooks/useToday';
+import { DeleteForeverSheet } from '../components/DeleteForeverSheet';
+import { TrashRow, type ListedTrashEntry } from '../components/TrashRow';
+import { countRemainingDays } from '../utils/remainingDays';
+
+/** The device's clock only hides entries. Purging them is left to the server's clock. */
+async function loadEntries(database: Database): Promise<ListedTrashEntry[]> {
+  const cutoff = getTrashCutoff(new Date().toISOString());
+  return (await listTrashEntries(database, cutoff)).map((entry) => ({
+    ...entry,
+    title: entry.title || 'Untitled',
+    remainingDayCount: countRemainingDays(entry.deletedAt, cutoff),
+  }));
+}
+
+export function TrashScreen(): ReactElement {
+  const runCommand = useCommand();
+  const { today } = useToday();
+  const query = useLocalQuery({
+    queryKey: ['trash', today],
+    topics: TRASH_ENTITY_TYPES,
+    load: loadEntries,
+  });
+  // `entries` outlives `isOpen`, so that the sheet keeps its text while it closes.
+  const [deletion, setDeletion] = useState<{ isOpen: boolean; entries: TrashEntry[] }>({
+    isOpen: false,
+    entries: [],
+  });
+  const entries = query.data ?? [];
+
+  function restoreEntry(entry: TrashEntry): void {
+    void runCommand((database) => restoreFromTrash(database, entry), {
+      undoMessage: entry.projectTitle ? `Restored to ${entry.projectTitle}` : 'Restored',
+    });
+  }
+
+  return (
+    <Screen>
+      <StackHeader
+        title="Trash"
+        subtitle={`Kept for ${TRASH_RETENTION_DAYS} days`}
+        actions={
+          entries.length > 0 && (
+            <Button
+              label="Empty Trash"
+              variant="danger"
+              onPress={() => setDeletion({ isOpen: true, entries })}
+            />
+          )
+        }
+      />
+      <QueryView query={query}>
+        {() => (
+          <FlashList
+            data={entries}
+            keyExtractor={(entry) => entry.entityId}
+            renderItem={({ item: entry }) => (
+              <TrashRow
+                entry={entry}
+                onRestore={() => restoreEntry(entry)}
+                onDelete={() => setDeletion({ isOpen: true, entries: [entry] })}
+              />
+            )}
+            maintainVisibleContentPosition={{ disabled: true }}
+            ListEmptyComponent={
+              <EmptyState
+                icon="trash-2"
+                title="Trash is empty"
+                message={`What you delete waits here for ${TRASH_RETENTION_DAYS} days, in case you change your mind.`}
+              />
+            }
+          />
+        )}
+      </QueryView>
+      <DeleteForeverSheet
+        {...deletion}
+        onClose={() => setDeletion({ ...deletion, isOpen: false })}
+      />
+    </Screen>
+  );
 }

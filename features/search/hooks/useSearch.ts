@@ -1,0 +1,38 @@
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import {
+  SEARCH_PAGE_SIZE,
+  searchItems,
+  type SearchFilters,
+  type SearchPage,
+} from '@/repositories/search';
+import { useAccountSession } from '@/services/session/SessionContext';
+import type { QueryState } from '@/shared/components/QueryView';
+
+/** Returns the pages loaded so far as one page. Unlike `usePagedLocalQuery`, it keeps their counts. */
+export function useSearch(
+  filters: SearchFilters,
+): QueryState<SearchPage> & { loadNextPage(): void } {
+  const { database } = useAccountSession();
+  const { data, isError, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+    queryKey: ['search', filters],
+    queryFn: ({ pageParam }) =>
+      searchItems(database, filters, { offset: pageParam, limit: SEARCH_PAGE_SIZE }),
+    initialPageParam: 0,
+    getNextPageParam: ({ totalCount }, _pages, offset) =>
+      offset + SEARCH_PAGE_SIZE < totalCount ? offset + SEARCH_PAGE_SIZE : undefined,
+    select: ({ pages }) =>
+      pages[0] && { ...pages[0], results: pages.flatMap((page) => page.results) },
+    meta: {
+      topics: ['item', 'page', 'folder', 'project', 'sheet', 'boardElement', 'record', 'dayClose'],
+    },
+    placeholderData: keepPreviousData,
+    // Every keystroke is a new query, and none is worth keeping.
+    gcTime: 0,
+  });
+  return {
+    data,
+    isError,
+    refetch,
+    loadNextPage: () => hasNextPage && fetchNextPage({ cancelRefetch: false }),
+  };
+}
