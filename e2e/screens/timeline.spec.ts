@@ -1,0 +1,56 @@
+import { captureScreen } from '../support/captureScreen';
+import { expect, test } from '../support/fixtures';
+import { createTestSession } from '../support/testApi';
+import { pressAndHold } from '../support/touch';
+
+const path = '/notebook/timeline';
+
+test('timeline list', async ({ openDevice }) => {
+  const page = await openDevice(await createTestSession({ hasDemoContent: true }), { path });
+  await expect(page.getByRole('radio', { name: '#travel' })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'View photo 2 of 2' }).first().locator('img'),
+  ).toBeVisible();
+  await captureScreen(page, 'timeline/list', { includesOtherSizes: true });
+
+  await page.getByRole('button', { name: 'Find events' }).tap();
+  await page.getByRole('textbox', { name: 'Find events' }).fill('volcano');
+  await expect(page.getByText('No events match')).toBeVisible();
+  await captureScreen(page, 'timeline/no-results');
+
+  await page.getByRole('textbox', { name: 'Find events' }).fill('lisbon');
+  await expect(page.getByText('Coffee by the river')).toBeVisible();
+  await captureScreen(page, 'timeline/search');
+
+  await pressAndHold(page.getByText('Coffee by the river'));
+  await expect(page.getByRole('button', { name: 'Open in Maps' })).toBeVisible();
+  await captureScreen(page, 'timeline/event-menu');
+});
+
+test('timeline map', async ({ openDevice }) => {
+  const page = await openDevice(await createTestSession({ hasDemoContent: true }), { path });
+  await page.getByRole('radio', { name: '#travel' }).tap();
+  await page.getByRole('button', { name: 'Show map' }).tap();
+  const lisbonPin = page.getByRole('button', { name: 'Pin, 3 events, Lisbon' });
+  await expect(lisbonPin).toBeVisible();
+  await captureScreen(page, 'timeline/map', { includesOtherSizes: true });
+
+  await page.context().setOffline(true);
+  await page.getByRole('radio', { name: 'All' }).tap();
+  await page.getByRole('button', { name: 'Expand map' }).tap();
+  await captureScreen(page, 'timeline/map-expanded-offline');
+
+  await lisbonPin.tap();
+  await expect(page.getByRole('dialog', { name: 'Lisbon' })).toBeVisible();
+  await captureScreen(page, 'timeline/pin-events');
+});
+
+test('empty timeline', async ({ openDevice }) => {
+  const page = await openDevice(await createTestSession(), { path });
+  await expect(page.getByText('Your timeline starts here')).toBeVisible();
+  await captureScreen(page, 'timeline/empty');
+
+  await page.getByRole('button', { name: 'Show map' }).tap();
+  await expect(page.getByText('No places to show')).toBeVisible();
+  await captureScreen(page, 'timeline/map-empty');
+});

@@ -1,0 +1,4 @@
+export * from './format-value';
+export * from './parse-duration';
+export * from './parse-number';
+export * from './sums';
