@@ -1,7 +1,7 @@
 import { addCalendarDays, getInstantRange, toUtcMidnight, type CalendarDate } from '@dayleaf/core';
 import { and, eq, gte, inArray, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
 import type { Item, ItemStatus, ItemType } from '@/shared/api/generated';
-import type { Database } from './database';
+import type { ChangeTopic, Database } from './database';
 import { items } from './schema/entities';
 import { TRASHED_PROJECT_IDS } from './trashedContainers';
 
@@ -28,6 +28,15 @@ const projectTitle = sql<string | null>`(
 
 /** The columns that make a query on `items` return `ItemListEntry` rows. */
 export const ITEM_LIST_COLUMNS = { item: items, projectTitle };
+
+/** What a query with `ITEM_LIST_COLUMNS` reads. */
+export const ITEM_LIST_TOPICS: ChangeTopic[] = [
+  'item',
+  'boardElement',
+  'sheet',
+  'project',
+  'folder',
+];
 
 /** Matches items outside Trash. It is the prefix of every list index, so start each condition with it. */
 export function matchItems(types: ItemType[], statuses: ItemStatus[]): SQL | undefined {

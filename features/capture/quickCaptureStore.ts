@@ -16,3 +16,7 @@ export const useQuickCaptureStore = create<{ isOpen: boolean; defaults: CaptureD
 export function openQuickCapture(defaults: CaptureDefaults = {}): void {
   useQuickCaptureStore.setState({ isOpen: true, defaults });
 }
+
+export function closeQuickCapture(): void {
+  useQuickCaptureStore.setState({ isOpen: false });
+}

@@ -1,10 +1,7 @@
 import {
   addCalendarDays,
-  getDueDate,
-  getDueTime,
   getWeekStart,
   type CalendarDate,
-  type DueFields,
   type WallClockTime,
 } from '@dayleaf/core';
 import { useState, type ReactElement } from 'react';
@@ -17,19 +14,10 @@ import { DatePicker } from '@/shared/components/DatePicker';
 import { GUTTER, Spacing } from '@/shared/constants/layout';
 import { useToday } from '@/shared/hooks/useToday';
 import { getDefaultTime } from '../utils/defaultTime';
+import { NO_DUE_DATE, type DueSelection } from '../utils/dueSelection';
 import { TimeRow } from './TimeRow';
 
 const MONDAY = 1;
-
-/** A null `time` means all day, and a null `date` no date. */
-export interface DueSelection {
-  date: CalendarDate | null;
-  time: WallClockTime | null;
-}
-
-export function getDueSelection(dueFields: DueFields, timeZone: string): DueSelection {
-  return { date: getDueDate(dueFields, timeZone), time: getDueTime(dueFields, timeZone) };
-}
 
 interface DuePickerProps extends DueSelection, Pick<SheetVisibility, 'onClose'> {
   /** Hides "No date". */
@@ -98,7 +86,7 @@ function DuePicker({
             variant="secondary"
             size="large"
             style={styles.button}
-            onPress={() => submitSelection({ date: null, time: null })}
+            onPress={() => submitSelection(NO_DUE_DATE)}
           />
         )}
         <Button

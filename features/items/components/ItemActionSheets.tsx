@@ -1,6 +1,6 @@
 import { createDueFields } from '@dayleaf/core';
 import type { ReactElement } from 'react';
-import { letGoOfItem, updateItem } from '@/services/commands/items';
+import { updateItem } from '@/services/commands/items';
 import { useCommand } from '@/services/hooks/useCommand';
 import type { Item } from '@/shared/api/generated';
 import { MenuSheet, type MenuAction } from '@/shared/components/MenuSheet';
@@ -8,7 +8,9 @@ import { useToday } from '@/shared/hooks/useToday';
 import { formatDateAndTime } from '@/shared/utils/formatDate';
 import type { ItemSheetName } from '../hooks/useItemActions';
 import type { SheetState } from '../hooks/useSheetState';
-import { DuePickerSheet, getDueSelection, type DueSelection } from './DuePickerSheet';
+import { getDueSelection, type DueSelection } from '../utils/dueSelection';
+import { createLetGoOperation } from '../utils/itemOperations';
+import { DuePickerSheet } from './DuePickerSheet';
 import { LetGoSheet } from './LetGoSheet';
 import { PrioritySheet } from './PrioritySheet';
 
@@ -31,17 +33,18 @@ export function ItemActionSheets({ item, actions, sheets }: ItemActionSheetsProp
     );
   }
 
+  function confirmLetGo(reason: string): Promise<boolean> {
+    const { command, undoMessage } = createLetGoOperation(reason);
+    return runCommand((database) => command(database, item.id), { undoMessage });
+  }
+
   return (
     <>
       <MenuSheet {...sheets.getVisibility('menu')} title={item.title} actions={actions} />
       <LetGoSheet
         {...sheets.getVisibility('letGo')}
         itemTitle={item.title}
-        onConfirm={(reason) =>
-          runCommand((database) => letGoOfItem(database, item.id, reason), {
-            undoMessage: 'You let it go',
-          })
-        }
+        onConfirm={confirmLetGo}
       />
       <DuePickerSheet
         {...sheets.getVisibility('due')}

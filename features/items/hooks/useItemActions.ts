@@ -1,21 +1,16 @@
-import { addCalendarDays, getDueDate, isCompletableType } from '@dayleaf/core';
+import { addCalendarDays, getDueDate, isCompletableType, type CalendarDate } from '@dayleaf/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ItemListEntry } from '@/repositories/items';
-import { deleteEntity } from '@/services/commands/entities';
-import {
-  duplicateItem,
-  moveItemToDate,
-  reopenItem,
-  setItemArchived,
-} from '@/services/commands/items';
+import { moveItemToDate } from '@/services/commands/items';
 import { logRoutineDay } from '@/services/commands/routines';
-import { useCommand, type RunCommand } from '@/services/hooks/useCommand';
+import { useCommand } from '@/services/hooks/useCommand';
 import type { MenuAction } from '@/shared/components/MenuSheet';
 import { useToday } from '@/shared/hooks/useToday';
+import { ItemOperations, type ItemOperation } from '../utils/itemOperations';
 
 export type ItemSheetName = 'menu' | 'letGo' | 'due' | 'priority';
 
-export interface ItemAction extends MenuAction {
+interface ItemAction extends MenuAction {
   /** Set on the actions that a left swipe reveals. */
   swipeLabel?: string;
 }
@@ -30,91 +25,77 @@ export function useItemActions(
   const { today, timeZone } = useToday();
   const tomorrow = addCalendarDays(today, 1);
   const dueDate = getDueDate(item, timeZone);
-  const isOpen = isCompletableType(item.type) && item.status === 'open';
   const isArchived = item.status === 'archived';
-  const createHandler = (undoMessage: string, command: Parameters<RunCommand>[0]) => (): void =>
-    void runCommand(command, { undoMessage });
 
-  const occurrenceActions: ItemAction[] = occurrence
-    ? [
-        {
-          label: occurrence.isSkipped ? "Don't skip this day" : 'Skip this day',
-          swipeLabel: occurrence.isSkipped ? 'Unskip' : 'Skip',
-          description: occurrence.isSkipped ? undefined : 'Keeps your streak',
-          icon: 'skip-forward',
-          isHidden: occurrence.isDone,
-          onPress: createHandler(
-            occurrence.isSkipped ? 'No longer skipped' : 'Day skipped',
-            (database) =>
-              logRoutineDay(
-                database,
-                item.id,
-                occurrence.date,
-                occurrence.isSkipped ? 'open' : 'skipped',
-              ),
-          ),
-        },
-      ]
-    : [];
-  const itemActions: ItemAction[] = [
-    {
+  function runOperation({ command, undoMessage }: ItemOperation): void {
+    void runCommand((database) => command(database, item.id), { undoMessage });
+  }
+
+  function moveToDate(date: CalendarDate, undoMessage: string): void {
+    void runCommand((database) => moveItemToDate(database, item.id, date, timeZone), {
+      undoMessage,
+    });
+  }
+
+  const actions: ItemAction[] = [];
+  if (occurrence && !occurrence.isDone) {
+    const { date, isSkipped } = occurrence;
+    actions.push({
+      label: isSkipped ? "Don't skip this day" : 'Skip this day',
+      swipeLabel: isSkipped ? 'Unskip' : 'Skip',
+      description: isSkipped ? undefined : 'Keeps your streak',
+      icon: 'skip-forward',
+      onPress: () =>
+        runCommand(
+          (database) => logRoutineDay(database, item.id, date, isSkipped ? 'open' : 'skipped'),
+          {
+            undoMessage: isSkipped ? 'No longer skipped' : 'Day skipped',
+          },
+        ),
+    });
+  }
+  if (item.type === 'routine') {
+    actions.push({
       label: 'Edit routine',
       swipeLabel: 'Edit',
       icon: 'edit-2',
-      isHidden: item.type !== 'routine',
       onPress: () => navigation.navigate('ItemEditor', { itemId: item.id }),
-    },
-    {
-      label: 'Move to today',
-      icon: 'sun',
-      isHidden: !isOpen || dueDate === today,
-      onPress: createHandler('Moved to today', (database) =>
-        moveItemToDate(database, item.id, today, timeZone),
-      ),
-    },
-    {
-      label: 'Move to tomorrow',
-      swipeLabel: 'Tomorrow',
-      icon: 'sunrise',
-      isHidden: !isOpen || dueDate === tomorrow,
-      onPress: createHandler('Moved to tomorrow', (database) =>
-        moveItemToDate(database, item.id, tomorrow, timeZone),
-      ),
-    },
-    { label: 'Pick a date', icon: 'calendar', isHidden: !isOpen, onPress: () => openSheet('due') },
-    {
-      label: 'Set priority',
-      icon: 'flag',
-      isHidden: !isOpen,
-      onPress: () => openSheet('priority'),
-    },
-    {
-      label: 'Let go',
-      swipeLabel: 'Let go',
-      icon: 'wind',
-      isHidden: !isOpen,
-      onPress: () => openSheet('letGo'),
-    },
+    });
+  }
+  if (isCompletableType(item.type) && item.status === 'open') {
+    actions.push(
+      {
+        label: 'Move to today',
+        icon: 'sun',
+        isHidden: dueDate === today,
+        onPress: () => moveToDate(today, 'Moved to today'),
+      },
+      {
+        label: 'Move to tomorrow',
+        swipeLabel: 'Tomorrow',
+        icon: 'sunrise',
+        isHidden: dueDate === tomorrow,
+        onPress: () => moveToDate(tomorrow, 'Moved to tomorrow'),
+      },
+      { label: 'Pick a date', icon: 'calendar', onPress: () => openSheet('due') },
+      { label: 'Set priority', icon: 'flag', onPress: () => openSheet('priority') },
+      { label: 'Let go', swipeLabel: 'Let go', icon: 'wind', onPress: () => openSheet('letGo') },
+    );
+  }
+  actions.push(
     {
       label: 'Reopen',
       swipeLabel: 'Reopen',
       icon: 'rotate-ccw',
       isHidden: item.status !== 'letGo',
-      onPress: createHandler('Reopened', (database) => reopenItem(database, item.id)),
+      onPress: () => runOperation(ItemOperations.reopen),
     },
-    {
-      label: 'Duplicate',
-      icon: 'copy',
-      onPress: createHandler('Duplicated', (database) => duplicateItem(database, item.id)),
-    },
+    { label: 'Duplicate', icon: 'copy', onPress: () => runOperation(ItemOperations.duplicate) },
     {
       label: isArchived ? 'Unarchive' : 'Archive',
       swipeLabel: isArchived ? 'Unarchive' : undefined,
       icon: 'archive',
-      onPress: createHandler(
-        isArchived ? 'Moved out of the archive' : 'Moved to the archive',
-        (database) => setItemArchived(database, item.id, !isArchived),
-      ),
+      onPress: () => runOperation(isArchived ? ItemOperations.unarchive : ItemOperations.archive),
     },
     {
       // A swipe on one day of a routine must not read as deleting only that day.
@@ -122,10 +103,8 @@ export function useItemActions(
       swipeLabel: occurrence ? undefined : 'Delete',
       icon: 'trash-2',
       isDestructive: true,
-      onPress: createHandler('Moved to Trash', (database) =>
-        deleteEntity(database, 'item', item.id),
-      ),
+      onPress: () => runOperation(ItemOperations.delete),
     },
-  ];
-  return [...occurrenceActions, ...itemActions].filter((action) => !action.isHidden);
+  );
+  return actions.filter((action) => !action.isHidden);
 }

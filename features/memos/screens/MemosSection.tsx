@@ -1,6 +1,85 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { ItemsEmptyState } from '@/features/items/components/ItemsEmptyState';
+import { StatusFilter } from '@/features/items/components/StatusFilter';
+import { useItemCountLabel } from '@/features/items/hooks/useItemCountLabel';
+import { loadItemPage } from '@/repositories/itemPages';
+import { usePagedLocalQuery } from '@/services/hooks/useLocalQuery';
+import type { ItemStatus } from '@/shared/api/generated';
+import { IconButton } from '@/shared/components/IconButton';
+import type { Option } from '@/shared/components/OptionSheet';
+import { QueryView } from '@/shared/components/QueryView';
 import { SectionHeader } from '@/shared/components/SectionedScreen';
+import { GUTTER, MAX_CONTENT_WIDTH, Spacing } from '@/shared/constants/layout';
+import { useToday } from '@/shared/hooks/useToday';
+import { CARD_MARGIN, MemoCard } from '../components/MemoCard';
+
+const MIN_COLUMN_WIDTH = 150;
+const MAX_COLUMN_COUNT = 3;
+const STATUS_OPTIONS: Option<ItemStatus>[] = [
+  { value: 'open', label: 'Current' },
+  { value: 'archived', label: 'Archived' },
+];
+
+function useColumnCount(): number {
+  const { width, fontScale } = useWindowDimensions();
+  const fittingCount = Math.floor(
+    Math.min(width, MAX_CONTENT_WIDTH) / (MIN_COLUMN_WIDTH * Math.max(1, fontScale)),
+  );
+  return Math.min(Math.max(fittingCount, 1), MAX_COLUMN_COUNT);
+}
 
 export function MemosSection(): ReactElement {
-  return <SectionHeader label="" />;
+  const navigation = useNavigation();
+  const { timeZone } = useToday();
+  const columnCount = useColumnCount();
+  const [status, setStatus] = useState<ItemStatus>('open');
+  const countLabel = useItemCountLabel('memo', status);
+  const query = usePagedLocalQuery({
+    queryKey: ['memos', status, timeZone],
+    topics: ['item'],
+    load: (database, page) =>
+      loadItemPage(database, { type: 'memo', status, sortOrder: 'updatedAt', timeZone }, page),
+  });
+  const addMemo = (): void => navigation.navigate('ItemEditor', { type: 'memo' });
+
+  return (
+    <>
+      <SectionHeader
+        label={countLabel}
+        actions={<IconButton icon="plus" label="New memo" onPress={addMemo} />}
+      />
+      <StatusFilter options={STATUS_OPTIONS} selectedStatus={status} onSelect={setStatus} />
+      <FlashList
+        key={`${status}:${columnCount}`}
+        masonry
+        numColumns={columnCount}
+        data={query.data}
+        keyExtractor={({ item }) => item.id}
+        renderItem={({ item: entry }) => <MemoCard entry={entry} />}
+        onEndReached={query.loadNextPage}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        ListEmptyComponent={
+          <QueryView query={query}>
+            {() => (
+              <ItemsEmptyState
+                type="memo"
+                status={status}
+                openMessage="Keep thoughts, checklists, photos and sketches here."
+                onAdd={addMemo}
+                onShowOpen={() => setStatus('open')}
+              />
+            )}
+          </QueryView>
+        }
+      />
+    </>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: GUTTER - CARD_MARGIN, paddingBottom: Spacing.xxl },
+});

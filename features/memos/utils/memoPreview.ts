@@ -1,0 +1,27 @@
+import { findNodes, getPlainText, truncateText, type DocumentNode } from '@dayleaf/core';
+
+const MAX_TEXT_LENGTH = 240;
+const MAX_ENTRY_COUNT = 3;
+
+interface MemoPreview {
+  /** The start of the text outside checklists. */
+  text: string;
+  /** The first checklist entries, those still unchecked first. */
+  entries: { text: string; isChecked: boolean }[];
+}
+
+export function getMemoPreview(body: DocumentNode | null): MemoPreview {
+  const blocks = (body?.content ?? []).filter((block) => block.type !== 'taskList');
+  const lines = getPlainText({ type: 'doc', content: blocks }).split('\n');
+  const entries = findNodes(body, ['taskItem']).map((entry) => ({
+    text: getPlainText(entry.content?.[0] ?? null),
+    isChecked: entry.attrs?.checked === true,
+  }));
+  return {
+    text: truncateText(lines.filter((line) => line.trim() !== '').join('\n'), MAX_TEXT_LENGTH),
+    entries: [
+      ...entries.filter((entry) => !entry.isChecked),
+      ...entries.filter((entry) => entry.isChecked),
+    ].slice(0, MAX_ENTRY_COUNT),
+  };
+}
