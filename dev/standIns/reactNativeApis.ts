@@ -30,3 +30,10 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 
 // A multiline TextInput grows with its text on a phone.
 document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content; }</style>');
+
+// On a phone, focusing a field never scrolls the clipped container of a sheet that is sliding in.
+for (const { prototype } of [HTMLInputElement, HTMLTextAreaElement]) {
+  prototype.focus = function focusWithoutScrolling(): void {
+    HTMLElement.prototype.focus.call(this, { preventScroll: true });
+  };
+}

@@ -12,8 +12,12 @@ export {
   View as default,
 } from 'react-native';
 
+function SheetScrollView(props) {
+  return <ScrollView {...props} />;
+}
+
 export function useBottomSheetScrollableCreator() {
-  return ScrollView;
+  return SheetScrollView;
 }
 
 export function BottomSheetModal({ ref, children }) {
