@@ -1,0 +1,39 @@
+import { normalizeSearchText } from '@dayleaf/core';
+import { and, desc, sql, type SQL } from 'drizzle-orm';
+import type { Item, ItemType } from '@/shared/api/generated';
+import type { Database } from './database';
+import { matchItems, type PageRequest } from './items';
+import { items } from './schema/entities';
+
+export type DrawerItem = Pick<Item, 'id' | 'type' | 'title'>;
+
+interface DrawerQuery {
+  sheetId: string;
+  types: ItemType[];
+  searchText: string;
+}
+
+function matchSearchText(searchText: string): SQL | undefined {
+  const words = normalizeSearchText(searchText).split(/\s+/).filter(Boolean);
+  if (words.length === 0) return undefined;
+  const hasEveryWord = and(...words.map((word) => sql`instr(text, ${word})`));
+  return sql`${items.id} in (select entity_id from search_entries where ${hasEveryWord})`;
+}
+
+/** Returns the open items that have no card on the sheet, the most recently edited first. */
+export function listDrawerItems(
+  { orm }: Database,
+  { sheetId, types, searchText }: DrawerQuery,
+  { offset, limit }: PageRequest,
+): Promise<DrawerItem[]> {
+  const hasNoCard = sql`${items.id} not in (
+    select item_id from board_elements
+    where sheet_id = ${sheetId} and deleted_at is null and item_id is not null)`;
+  return orm
+    .select({ id: items.id, type: items.type, title: items.title })
+    .from(items)
+    .where(and(matchItems(types, ['open']), hasNoCard, matchSearchText(searchText)))
+    .orderBy(desc(items.updatedAt))
+    .limit(limit)
+    .offset(offset);
+}
