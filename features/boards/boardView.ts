@@ -2,7 +2,13 @@
 // public board render the same views, so these types hold only what a viewer may see.
 import type { Ref } from 'react';
 import type { Database } from '@/repositories/database';
-import type { BoardElement, ElementKind, Item, Sheet } from '@/shared/api/generated';
+import type { CardItem } from '@/repositories/sheetContent';
+import type { BoardElement, ElementKind, Sheet } from '@/shared/api/generated';
+
+export type { CardItem };
+
+/** The height at the bottom of an editable view over which the toolbar floats. */
+export const BOARD_TOOLBAR_CLEARANCE = 76;
 
 export type VisibleSheet = Pick<Sheet, 'id' | 'title' | 'columns' | 'mode'>;
 
@@ -11,15 +17,6 @@ export type VisibleElement = Pick<
   'id' | 'kind' | 'itemId' | 'x' | 'y' | 'w' | 'h' | 'content' | 'parentId' | 'collapsed' | 'order'
 > &
   Partial<Pick<BoardElement, 'groupId' | 'archivedAt' | 'revision'>>;
-
-/** What a card draws of its item. */
-export interface CardItem extends Pick<
-  Item,
-  'id' | 'type' | 'title' | 'status' | 'columnStatusId' | 'priority' | 'dueAt' | 'allDay' | 'tags'
-> {
-  checklist: { checkedCount: number; totalCount: number };
-  linkCount?: number;
-}
 
 export interface BoardEditing {
   /** Runs `command` in one transaction, as one undo step. Resolves to false when it fails. */
@@ -33,6 +30,13 @@ export interface BoardEditing {
   openItem(itemId: string): void;
   /** Opens the menu of actions that all kinds share: copy, duplicate, archive, delete and so on. */
   openElementMenu(elementId: string): void;
+}
+
+/** Each view gives the fields its own meaning. */
+export interface BoardViewport {
+  x: number;
+  y: number;
+  scale: number;
 }
 
 export interface BoardViewHandle {
@@ -53,6 +57,12 @@ export interface BoardViewProps {
   itemsById: Readonly<Record<string, CardItem>>;
   /** The elements that Find matches, and the current one. */
   matches?: { elementIds: ReadonlySet<string>; activeElementId: string | null };
+  /** True while `elements` is not in manual order, so that reordering would have no visible effect. */
+  isSorted?: boolean;
+  /** What this view last passed to `onViewportChange` for the sheet. Read only when the view mounts. */
+  initialViewport?: BoardViewport | null;
+  /** Called when a pan, zoom or scroll ends. */
+  onViewportChange?(viewport: BoardViewport): void;
   /** Null on a read-only board, where no account may be signed in. */
   editing: BoardEditing | null;
 }

@@ -1,0 +1,155 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CanvasView } from '@/features/canvas/components/CanvasView';
+import { useSheetState } from '@/features/items/hooks/useSheetState';
+import { KanbanView } from '@/features/kanban/components/KanbanView';
+import { loadSheetContent, type SheetContent } from '@/repositories/sheetContent';
+import { useLocalQuery } from '@/services/hooks/useLocalQuery';
+import { usePreference } from '@/services/hooks/usePreference';
+import type { Sheet } from '@/shared/api/generated';
+import { QueryView } from '@/shared/components/QueryView';
+import { useBackButton } from '@/shared/hooks/useBackButton';
+import type { BoardEditing, BoardViewHandle, BoardViewport, BoardViewProps } from '../boardView';
+import { useBoard } from '../hooks/useBoard';
+import { useBoardShortcuts } from '../hooks/useBoardShortcuts';
+import { listAffectedElements } from '../utils/selection';
+import { BoardPanels } from './BoardPanels';
+import { BoardToolbar, type BoardPanelName } from './BoardToolbar';
+import { FilterBanner } from './FilterBanner';
+import { FindBar } from './FindBar';
+
+interface SheetBoardProps {
+  sheet: Sheet;
+  otherSheets: Sheet[];
+  initialElementId: string | undefined;
+  onSelectMode(mode: Sheet['mode']): void;
+  onShowShortcuts(): void;
+}
+
+interface LoadedBoardProps
+  extends SheetBoardProps, Pick<BoardViewProps, 'initialViewport' | 'onViewportChange'> {
+  content: SheetContent;
+}
+
+function LoadedBoard({
+  sheet,
+  otherSheets,
+  content,
+  initialElementId,
+  onSelectMode,
+  onShowShortcuts,
+  initialViewport,
+  onViewportChange,
+}: LoadedBoardProps): ReactElement {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const viewRef = useRef<BoardViewHandle>(null);
+  const panels = useSheetState<BoardPanelName>();
+  const [menuElementId, setMenuElementId] = useState<string | null>(null);
+  const initialElement = initialElementId ? content.elementsById[initialElementId] : undefined;
+  const board = useBoard({ sheet, content, viewRef, initialElement });
+  const { selectedIds, isSelecting, setSelectedIds, toggleSelected, clearSelection } =
+    board.selection;
+  const { runEdit } = board.history;
+  const { openSheet } = panels;
+
+  useBoardShortcuts(board, isFocused, onShowShortcuts);
+  useBackButton(isFocused && board.find.searchText !== null, () => board.find.setSearchText(null));
+  useBackButton(isFocused && (isSelecting || board.selectedElements.length > 0), clearSelection);
+
+  // Only the canvas draws a note, table or other element that a search result may point to.
+  const showInitialElement = useEffectEvent(() => {
+    if (initialElement && initialElement.kind !== 'card') onSelectMode('canvas');
+  });
+  useEffect(() => showInitialElement(), []);
+
+  const editing: BoardEditing = {
+    runEdit,
+    selectedIds,
+    isSelecting,
+    setSelectedIds,
+    toggleSelected,
+    openItem: (itemId) => navigation.navigate('ItemEditor', { itemId }),
+    openElementMenu: (elementId) => {
+      setMenuElementId(elementId);
+      openSheet('actions');
+    },
+  };
+
+  function openToolbarPanel(name: BoardPanelName): void {
+    setMenuElementId(null);
+    openSheet(name);
+  }
+
+  const BoardView = sheet.mode === 'kanban' ? KanbanView : CanvasView;
+  return (
+    <View style={styles.fill}>
+      <FindBar find={board.find} />
+      <FilterBanner board={board} />
+      <BoardView
+        ref={viewRef}
+        sheet={sheet}
+        elements={board.elements}
+        itemsById={board.itemsById}
+        matches={board.find.matches}
+        isSorted={board.sortOrder !== 'manual'}
+        initialViewport={initialViewport}
+        onViewportChange={onViewportChange}
+        editing={editing}
+      />
+      <BoardToolbar board={board} onOpenPanel={openToolbarPanel} />
+      <BoardPanels
+        board={board}
+        panels={panels}
+        viewRef={viewRef}
+        targetElements={
+          menuElementId
+            ? listAffectedElements(board.shownElements, selectedIds, menuElementId)
+            : board.selectedElements
+        }
+        otherSheets={otherSheets}
+      />
+    </View>
+  );
+}
+
+/** One open sheet with its toolbar. Key it by the sheet, whose selection, filter and sort it holds. */
+export function SheetBoard(props: SheetBoardProps): ReactNode {
+  const { id: sheetId, mode } = props.sheet;
+  const viewports = usePreference<Partial<Record<Sheet['mode'], BoardViewport>>>(
+    `sheetViewports.${sheetId}`,
+    {},
+  );
+  const query = useLocalQuery({
+    queryKey: ['sheetContent', sheetId],
+    topics: ['boardElement', 'item'],
+    load: (database) => loadSheetContent(database, sheetId),
+  });
+
+  return (
+    <QueryView query={query}>
+      {(content) =>
+        viewports.isLoaded && (
+          <LoadedBoard
+            {...props}
+            content={content}
+            initialViewport={viewports.value[mode]}
+            onViewportChange={(viewport) =>
+              viewports.setValue({ ...viewports.value, [mode]: viewport })
+            }
+          />
+        )
+      }
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
