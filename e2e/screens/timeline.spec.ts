@@ -54,3 +54,23 @@ test('empty timeline', async ({ openDevice }) => {
   await expect(page.getByText('No places to show')).toBeVisible();
   await captureScreen(page, 'timeline/map-empty');
 });
+
+test('place sheet', async ({ openDevice }) => {
+  const page = await openDevice(await createTestSession(), { path });
+  await page.getByRole('button', { name: 'Add an event' }).tap();
+  await page.getByRole('button', { name: /^Place/ }).tap();
+  await captureScreen(page, 'timeline/place-empty');
+
+  await page.getByRole('textbox', { name: 'Place name' }).fill('Tokyo');
+  await page.getByRole('textbox', { name: 'Coordinates' }).fill('139.69, 35.68');
+  await page.getByRole('button', { name: 'Save place' }).tap();
+  await expect(page.getByText('Latitude must be between')).toBeVisible();
+  await captureScreen(page, 'timeline/place-error');
+
+  await page.getByRole('textbox', { name: 'Coordinates' }).fill('35.68, 139.69');
+  await page.getByRole('button', { name: 'Save place' }).tap();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await page.getByRole('button', { name: 'Place, Tokyo' }).tap();
+  await expect(page.getByText('35.68° N, 139.69° E')).toBeVisible();
+  await captureScreen(page, 'timeline/place');
+});

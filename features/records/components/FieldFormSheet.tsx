@@ -8,9 +8,9 @@ import type { RecordField } from '@/shared/api/generated';
 import { Banner } from '@/shared/components/Banner';
 import { BottomSheet, SheetBody } from '@/shared/components/BottomSheet';
 import { Button } from '@/shared/components/Button';
+import { FormTextField } from '@/shared/components/FormTextField';
 import { SegmentedControl } from '@/shared/components/SegmentedControl';
 import { Text } from '@/shared/components/Text';
-import { TextField } from '@/shared/components/TextField';
 import type { TargetSheet } from '@/shared/hooks/useTargetSheet';
 import { showToast } from '@/shared/utils/toast';
 import { useHasFieldValues } from '../hooks/useRecordQueries';
@@ -41,8 +41,6 @@ export function FieldFormSheet({ sheet, fields }: FieldFormSheetProps): ReactEle
     },
   });
   const { isDirty, isSubmitting } = formState;
-  const name = useController({ control, name: 'name' });
-  const unit = useController({ control, name: 'unit' });
   const { value: kind, onChange: setKind } = useController({ control, name: 'kind' }).field;
 
   const submitForm = handleSubmit(async (definition) => {
@@ -66,13 +64,12 @@ export function FieldFormSheet({ sheet, fields }: FieldFormSheetProps): ReactEle
       title={field ? 'Edit field' : 'New field'}
     >
       <SheetBody>
-        <TextField
+        <FormTextField
+          control={control}
+          name="name"
           label="Name"
           placeholder="What do you want to track?"
-          value={name.field.value}
-          error={name.fieldState.error?.message}
           autoFocus={!field}
-          onChangeText={name.field.onChange}
         />
         {isKindFixed ? (
           <Banner
@@ -91,14 +88,13 @@ export function FieldFormSheet({ sheet, fields }: FieldFormSheetProps): ReactEle
           </View>
         )}
         {kind === 'number' && (
-          <TextField
+          <FormTextField
+            control={control}
+            name="unit"
             label="Unit"
             placeholder="Optional, like km or pages"
-            value={unit.field.value}
-            error={unit.fieldState.error?.message}
             autoCapitalize="none"
             enterKeyHint="done"
-            onChangeText={unit.field.onChange}
             onSubmitEditing={() => submitForm()}
           />
         )}

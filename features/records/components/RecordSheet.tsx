@@ -8,9 +8,9 @@ import { useCommand } from '@/services/hooks/useCommand';
 import { useWeekStart } from '@/services/hooks/useWeekStart';
 import type { RecordField } from '@/shared/api/generated';
 import { BottomSheet, SheetBody } from '@/shared/components/BottomSheet';
-import { Button } from '@/shared/components/Button';
 import { Chip } from '@/shared/components/Chip';
 import { DatePickerSheet } from '@/shared/components/DatePicker';
+import { FormButtons } from '@/shared/components/FormButtons';
 import { Spacing } from '@/shared/constants/layout';
 import type { TargetSheet } from '@/shared/hooks/useTargetSheet';
 import { useToday } from '@/shared/hooks/useToday';
@@ -102,24 +102,14 @@ function RecordFormSheet({ sheet, target, fields }: RecordFormSheetProps): React
               />
             ))}
           </View>
-          <View style={styles.row}>
-            {record && (
-              <Button
-                label="Delete"
-                accessibilityLabel="Delete record"
-                variant="danger"
-                size="large"
-                onPress={() => deleteRecord(record.id)}
-              />
-            )}
-            <Button
-              label="Save record"
-              size="large"
-              isLoading={isSubmitting}
-              onPress={submitForm}
-              style={styles.saveButton}
-            />
-          </View>
+          <FormButtons
+            subject="record"
+            isSaving={isSubmitting}
+            onSave={submitForm}
+            destructiveAction={
+              record ? { label: 'Delete', onPress: () => deleteRecord(record.id) } : null
+            }
+          />
         </SheetBody>
       </BottomSheet>
       <DatePickerSheet
@@ -146,5 +136,4 @@ export function RecordSheet({ sheet }: { sheet: TargetSheet<RecordTarget> }): Re
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: Spacing.sm },
   inputs: { flexDirection: 'row', flexWrap: 'wrap', gap: Spacing.md },
-  saveButton: { flexGrow: 1 },
 });

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
 import { Platform, StyleSheet, View } from 'react-native';
 import type { RecordChanges } from '@/services/commands/records';
 import type { RecordField } from '@/shared/api/generated';
-import { TextField, type TextInputProps } from '@/shared/components/TextField';
+import { FormTextField } from '@/shared/components/FormTextField';
+import type { TextInputProps } from '@/shared/components/TextField';
 import type { RecordFormValues } from '../utils/recordForm';
 
 const INPUT_PROPS: Record<RecordField['kind'], Partial<TextInputProps>> = {
@@ -31,18 +32,17 @@ export function RecordValueInput({
   autoFocus,
   onSubmit,
 }: RecordValueInputProps): ReactElement {
-  const { field, fieldState } = useController({ control, name: `texts.${id}` });
   return (
     <View style={kind === 'text' ? styles.fullWidth : styles.halfWidth}>
-      <TextField
+      <FormTextField
         {...INPUT_PROPS[kind]}
         label={kind === 'number' && unit !== '' ? `${name} (${unit})` : name}
-        value={field.value ?? ''}
-        error={fieldState.error?.message}
+        control={control}
+        name={`texts.${id}`}
         autoFocus={autoFocus}
         selectTextOnFocus={kind !== 'text'}
         enterKeyHint="done"
-        onChangeText={field.onChange}
+
         onSubmitEditing={() => onSubmit()}
       />
     </View>

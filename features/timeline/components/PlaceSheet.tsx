@@ -2,13 +2,14 @@ import { MAX_TITLE_LENGTH } from '@dayleaf/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { getStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import type { Place } from '@/shared/api/generated';
 import { BottomSheet, SheetBody, type SheetVisibility } from '@/shared/components/BottomSheet';
-import { Button } from '@/shared/components/Button';
 import { Chip } from '@/shared/components/Chip';
+import { FormButtons } from '@/shared/components/FormButtons';
+import { FormTextField } from '@/shared/components/FormTextField';
 import { Text } from '@/shared/components/Text';
 import { TextField } from '@/shared/components/TextField';
 import { Spacing } from '@/shared/constants/layout';
@@ -40,11 +41,11 @@ export function PlaceSheet({ isOpen, onClose, place, onChange }: PlaceSheetProps
       coordinates: place ? `${place.lat}, ${place.lng}` : '',
     },
   });
-  const label = useController({ control, name: 'label' });
+  const label = useWatch({ control, name: 'label' });
   const coordinates = useController({ control, name: 'coordinates' });
   const result = parseCoordinates(coordinates.field.value);
   const draftPlace =
-    'coordinates' in result ? { ...result.coordinates, label: label.field.value.trim() } : null;
+    'coordinates' in result ? { ...result.coordinates, label: label.trim() } : null;
 
   function applyPlace(newPlace: Place | null): void {
     onClose();
@@ -65,13 +66,12 @@ export function PlaceSheet({ isOpen, onClose, place, onChange }: PlaceSheetProps
   return (
     <BottomSheet isOpen={isOpen} onClose={onClose} title="Place">
       <SheetBody>
-        <TextField
+        <FormTextField
+          control={control}
+          name="label"
           label="Place name"
           placeholder="Lisbon"
-          value={label.field.value}
-          error={label.fieldState.error?.message}
           autoCapitalize="words"
-          onChangeText={label.field.onChange}
         />
         <View style={styles.coordinates}>
           <TextField
@@ -102,18 +102,11 @@ export function PlaceSheet({ isOpen, onClose, place, onChange }: PlaceSheetProps
             )}
           </View>
         </View>
-        <View style={styles.row}>
-          {place && (
-            <Button
-              label="Remove"
-              accessibilityLabel="Remove place"
-              variant="danger"
-              size="large"
-              onPress={() => applyPlace(null)}
-            />
-          )}
-          <Button label="Save place" size="large" onPress={submitForm} style={styles.saveButton} />
-        </View>
+        <FormButtons
+          subject="place"
+          onSave={submitForm}
+          destructiveAction={place && { label: 'Remove', onPress: () => applyPlace(null) }}
+        />
       </SheetBody>
     </BottomSheet>
   );
@@ -122,5 +115,4 @@ export function PlaceSheet({ isOpen, onClose, place, onChange }: PlaceSheetProps
 const styles = StyleSheet.create({
   coordinates: { gap: 6 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: Spacing.sm },
-  saveButton: { flexGrow: 1 },
 });

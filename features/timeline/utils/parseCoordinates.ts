@@ -26,8 +26,8 @@ const AMOUNT = String.raw`(\d+(?:[.,]\d+)?)`;
 const ANGLE_PATTERN = new RegExp(
   `^([nsew])? ?([+-])? ?${AMOUNT}(?: ?°(?: ?${AMOUNT}(?: ?'(?: ?${AMOUNT} ?"?)?)?)?)? ?([nsew])?$`,
 );
-const LATITUDE_LABEL = /\blat(?:itude)?\b"? ?[:=]?/;
-const LONGITUDE_LABEL = /\b(?:longitude|long?|lng)\b"? ?[:=]?/;
+const LATITUDE_LABEL = /"?\blat(?:itude)?\b"? ?[:=]?/;
+const LONGITUDE_LABEL = /"?\b(?:longitude|long?|lng)\b"? ?[:=]?/;
 
 function normalizeText(text: string): string {
   // These look-alikes of the degree and prime signs would not survive NFKC.
