@@ -1,0 +1,4 @@
+export * from './drawing';
+export * from './geometry';
+export * from './ink';
+export * from './svg';
