@@ -1,0 +1,81 @@
+'use dom';
+
+// This directory runs inside a WebView, with none of the app's contexts, fonts or native modules.
+import type { DocumentNode } from '@dayleaf/core';
+import { useFonts } from 'expo-font';
+import type { DOMImperativeFactory, DOMProps } from 'expo/dom';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement, type Ref } from 'react';
+import type { RichEditorProps } from '@/services/platform/richEditor';
+import { RICH_TEXT_FONTS } from '@/shared/constants/richTextFonts';
+import { getCssVariables } from './cssVariables';
+import { DocumentEditor } from './DocumentEditor';
+import './editor.css';
+import './media.css';
+import { MediaContext } from './MediaContext';
+
+interface EditorWebViewProps extends Omit<RichEditorProps, 'ref'> {
+  ref: Ref<DOMImperativeFactory>;
+  dom: DOMProps;
+  fontScale: number;
+  onHeightChange(height: number): void;
+}
+
+/** iOS scrolls a WebView to the caret even when its scrolling is disabled. */
+function resetScrollPosition(): void {
+  window.scrollTo(0, 0);
+}
+
+export default function EditorWebView({
+  ref,
+  label,
+  placeholder,
+  minHeight,
+  textStyle,
+  fontScale,
+  loadDocument,
+  loadMediaUri,
+  onEvent,
+  onHeightChange,
+}: EditorWebViewProps): ReactElement {
+  useFonts(RICH_TEXT_FONTS);
+  const rootRef = useRef<HTMLDivElement>(null);
+  const [initialDocument, setInitialDocument] = useState<DocumentNode | null>();
+  const requestDocument = useEffectEvent(loadDocument);
+  const reportHeight = useEffectEvent(onHeightChange);
+
+  useEffect(() => {
+    void requestDocument().then(setInitialDocument);
+  }, []);
+
+  useEffect(() => {
+    const root = rootRef.current;
+    if (!root) return;
+    const observer = new ResizeObserver(() => reportHeight(root.offsetHeight));
+    observer.observe(root);
+    window.addEventListener('scroll', resetScrollPosition);
+    return () => {
+      observer.disconnect();
+      window.removeEventListener('scroll', resetScrollPosition);
+    };
+  }, []);
+
+  return (
+    <div
+      ref={rootRef}
+      className={textStyle.hasPhotoFrames ? 'rich-editor has-photo-frames' : 'rich-editor'}
+      style={getCssVariables(textStyle, fontScale, minHeight)}
+    >
+      <MediaContext value={{ loadMediaUri, onEvent, tone: textStyle.tone }}>
+        {initialDocument !== undefined && (
+          <DocumentEditor
+            ref={ref}
+            initialDocument={initialDocument}
+            label={label}
+            placeholder={placeholder}
+            onEvent={onEvent}
+          />
+        )}
+      </MediaContext>
+    </div>
+  );
+}

@@ -1,0 +1,2 @@
+// Metro bundles the style sheets that a DOM component imports.
+declare module '*.css';
