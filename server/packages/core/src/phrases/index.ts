@@ -1,3 +1,4 @@
+export { addDuration } from './date-arithmetic';
 export { findDue, type DuePhrase } from './find-due';
 export { parseLeadIn, removeCourtesies } from './lead-in';
 export { removeSpans } from './spans';

@@ -20,7 +20,7 @@ const FUNCTION_WORD = createAlternation(`
   ${DAY_PERIOD}, ${WEEKDAY}s?, ${MONTH}`);
 
 const STARTS_WITH_TASK_VERB = createPattern`^ ?${TASK_VERB}(?![\w-])`;
-const CLAUSE_END = createPattern`^ ?(?:$|[,.;:!?()@–—${MASK_CHARACTER}](?!\d)|@|- )|^ ${FUNCTION_WORD}\b|^ \d{1,2}(?::\d\d| ?[ap]m)`;
+const CLAUSE_END = createPattern`^ ?(?:$|[,.;:!?()@–—${MASK_CHARACTER}](?!\d)|@|- )|^ ${FUNCTION_WORD}\b|^ (?:the )?\d{1,4}(?:[-/:]\d| ?[ap]m|st|nd|rd|th| ${MONTH}\b)`;
 const CLAUSE_START = /(?:^|[,.;:!?] )(?:(?:on|by|at|before) )?$/i;
 const DATE_PREPOSITION = /\b(?:on|by|due|before|after|until|till?|around|starting|deadline):? $/i;
 const DETERMINER = /(?:\b(?:the|an?|my|our|your|his|their|some|any|no)|\w's) $/i;

@@ -1,5 +1,5 @@
-import { CARDINAL_WORD, parseNumberPhrase } from './numbers';
-import { createAlternation, createPattern, findAllMatches } from './pattern';
+import { CARDINAL_WORDS, parseNumberPhrase } from './numbers';
+import { createPattern, findAllMatches } from './pattern';
 
 export type Duration = Record<'months' | 'days' | 'workdays' | 'minutes', number>;
 
@@ -20,36 +20,40 @@ const UNIT_PATTERNS = UNITS.map((unit) => ({
   pattern: createPattern`^(?:${unit.source})$`,
 }));
 
-const AMOUNT_WORD = createAlternation(`
-  (?:a )?(?:couple|pair)(?: of)?, (?:a )?few, several, (?:a )?half(?: of)?(?: an?)?,
-  (?:(?:a|one|three)[- ])?quarters?(?: of)?(?: an?)?, ${CARDINAL_WORD}, another, an?`);
-const AMOUNT = String.raw`(?:\d\/[1-9](?: of)?(?: an?)?|\d{1,4}(?:\.\d{1,2})?|${AMOUNT_WORD}\b)`;
-const HALF = '(?: and an? half| 1/2| ?½)';
-const TERM = `${AMOUNT}${HALF}?(?: more)?[- ]?${UNIT}(?:${HALF}|[0-5]\\d\\b)?`;
-const TERM_PATTERN = createPattern`(${AMOUNT})(${HALF})?(?: more)?[- ]?(${UNIT})(?:(${HALF})|([0-5]\d)\b)?`;
+// An amount is a flat run of words, which `parseAmount` then interprets. Spelled out as nested
+// optional groups, the same grammar takes V8 seconds to compile.
+const AMOUNT_WORD = `(?:${CARDINAL_WORDS.join('|')}|couple|pair|few|several|half|quarters?|another|an?)\\b`;
+const AMOUNT = String.raw`(?:\d[\d./]{0,5}|${AMOUNT_WORD})(?:[- ](?:${AMOUNT_WORD}|of|and|more|1/2)){0,5}`;
+const REMAINDER = String.raw`(?: and an? half|[0-5]\d\b)`;
+const TERM = `${AMOUNT}[- ]?${UNIT}${REMAINDER}?`;
+const TERM_PATTERN = createPattern`(${AMOUNT})[- ]?(${UNIT})(${REMAINDER})?`;
+const EXTRA_HALF = / (?:and an? half|1\/2)/i;
 
 /** Matches "2 days", "an hour and a half", "1h30" and "2 weeks and 3 days". */
-export const DURATION = `${TERM}(?:,? ?(?:and )?${TERM}){0,2}`;
+export const DURATION = String.raw`${TERM}(?:(?:, | and | |(?=\d))${TERM})?`;
 
 function parseAmount(text: string): number {
-  const fraction = /^(\d)\/(\d)/.exec(text);
-  if (fraction) return Number(fraction[1]) / Number(fraction[2]);
-  if (/^\d/.test(text)) return Number(text);
+  const [, numerator, denominator = 1] = /^(\d+(?:\.\d+)?)(?:\/([1-9]))?/.exec(text) ?? [];
+  const size = /quarter/i.test(text) ? 0.25 : 1;
+  if (numerator) return (Number(numerator) / Number(denominator)) * size;
   if (/couple|pair/i.test(text)) return 2;
   if (/few|several/i.test(text)) return 3;
   if (/half/i.test(text)) return 0.5;
-  return (parseNumberPhrase(text) || 1) / (/quarter/i.test(text) ? 4 : 1);
+  return (parseNumberPhrase(text) || 1) * size;
 }
 
 /** `text` matches DURATION. */
 export function parseDurationPhrase(text: string): Duration {
   const duration = { months: 0, days: 0, workdays: 0, minutes: 0 };
-  for (const term of findAllMatches(text, TERM_PATTERN)) {
-    const [, amount = '', halfBefore, unitName = '', halfAfter, extraMinutes = 0] = term;
+  for (const [term, amountText = '', unitName = '', remainder] of findAllMatches(
+    text,
+    TERM_PATTERN,
+  )) {
     const unit = UNIT_PATTERNS.find(({ pattern }) => pattern.test(unitName));
-    const half = (halfBefore ?? halfAfter) ? 0.5 : 0;
-    if (unit) duration[unit.field] += (parseAmount(amount) + half) * unit.size;
-    duration.minutes += Number(extraMinutes);
+    const amount =
+      parseAmount(amountText.replace(EXTRA_HALF, '')) + (EXTRA_HALF.test(term) ? 0.5 : 0);
+    if (unit) duration[unit.field] += amount * unit.size;
+    duration.minutes += Number(remainder) || 0;
   }
   return duration;
 }

@@ -9,6 +9,7 @@ function joinWords(words: string[], wordCount = words.length): string {
   return `(?:${words.slice(0, wordCount).join('|')})\\b`;
 }
 
+export const CARDINAL_WORDS = [...SMALL_CARDINALS, ...TENS_CARDINALS];
 export const CARDINAL_WORD = `(?:${joinWords(TENS_CARDINALS)}(?:[- ]${joinWords(SMALL_CARDINALS, 9)})?|${joinWords(SMALL_CARDINALS)})`;
 export const CARDINAL = `(?:\\d{1,3}|${CARDINAL_WORD})`;
 export const HOUR_WORD = joinWords(SMALL_CARDINALS, 12);

@@ -13,6 +13,15 @@ export function createAlternation(alternatives: string): string {
   return `(?:${alternatives.trim().split(/,\s+/).join('|')})`;
 }
 
+// Hermes compiles a RegExp each time that one is constructed, which `matchAll` does on every call.
+const globalPatterns = new WeakMap<RegExp, RegExp>();
+
+/** `pattern` must not match the empty string. */
 export function findAllMatches(text: string, pattern: RegExp): RegExpExecArray[] {
-  return [...text.matchAll(new RegExp(pattern.source, 'gi'))];
+  const globalPattern = globalPatterns.get(pattern) ?? new RegExp(pattern.source, 'gi');
+  globalPatterns.set(pattern, globalPattern);
+  const matches: RegExpExecArray[] = [];
+  for (let match = globalPattern.exec(text); match; match = globalPattern.exec(text))
+    matches.push(match);
+  return matches;
 }
