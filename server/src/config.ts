@@ -24,7 +24,8 @@ export const configSchema = databaseConfigSchema.extend({
     .default(5 * GIGABYTE),
   /** The base URL of an OpenAI-compatible endpoint. Without it, the built-in companion engine runs. */
   COMPANION_MODEL_URL: z.url({ protocol: /^https?$/ }).optional(),
-  COMPANION_MODEL_NAME: z.string().min(1).optional(),
+  /** An endpoint that serves a single model ignores the name. */
+  COMPANION_MODEL_NAME: z.string().min(1).default('default'),
   COMPANION_MODEL_API_KEY: z.string().min(1).optional(),
   APPLE_TEAM_ID: z
     .string()

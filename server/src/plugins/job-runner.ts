@@ -1,13 +1,14 @@
 import type { FastifyInstance } from 'fastify';
-import { Logger, run, type Runner } from 'graphile-worker';
+import { Logger, run, type Runner, type RunnerOptions } from 'graphile-worker';
 import type { AppContext } from '../context';
 import { deleteExpiredSignInCodes } from '../modules/auth/repository';
-import { createCompanionTasks } from '../modules/companion/tasks';
+import { createCompanionTask } from '../modules/companion/tasks';
 import { deleteExpiredRateLimits } from '../modules/rate-limits/service';
 import { deleteOldProcessedMutations } from '../modules/sync/processed-mutations';
 import { purgeExpiredTrash } from '../modules/trash/purge-expired';
 
 const JOB_CONCURRENCY = 4;
+const ATTACHMENT_JOB_CONCURRENCY = 2;
 
 const CRONTAB = `
 0 3 * * * purgeExpiredTrash ?fill=1d
@@ -20,19 +21,13 @@ async function deleteExpiredRows({ database }: AppContext): Promise<void> {
   await deleteOldProcessedMutations(database);
 }
 
-async function startJobRunner(context: AppContext): Promise<Runner> {
+async function startJobRunner(context: AppContext, options: RunnerOptions): Promise<Runner> {
   const runner = await run({
     pgPool: context.database.$client,
-    concurrency: JOB_CONCURRENCY,
-    crontab: CRONTAB,
     noHandleSignals: true,
     // graphile-worker's own log lines quote error messages, which can hold user content.
     logger: new Logger(() => () => undefined),
-    taskList: {
-      purgeExpiredTrash: () => purgeExpiredTrash(context),
-      deleteExpiredRows: () => deleteExpiredRows(context),
-      ...createCompanionTasks(context),
-    },
+    ...options,
   });
   runner.events.on('job:error', ({ job, error }) =>
     context.logger.error({ err: error, task: job.task_identifier }, 'Job failed'),
@@ -40,14 +35,34 @@ async function startJobRunner(context: AppContext): Promise<Runner> {
   return runner;
 }
 
+async function startJobRunners(context: AppContext): Promise<Runner[]> {
+  const answerRequest = createCompanionTask(context);
+  const generalRunner = await startJobRunner(context, {
+    concurrency: JOB_CONCURRENCY,
+    crontab: CRONTAB,
+    taskList: {
+      purgeExpiredTrash: () => purgeExpiredTrash(context),
+      deleteExpiredRows: () => deleteExpiredRows(context),
+      answerTextRequest: answerRequest,
+    },
+  });
+  // Reading a file takes seconds, so it has workers of its own and never delays a text request.
+  const attachmentRunner = await startJobRunner(context, {
+    concurrency: ATTACHMENT_JOB_CONCURRENCY,
+    parsedCronItems: [],
+    taskList: { answerAttachmentRequest: answerRequest },
+  });
+  return [generalRunner, attachmentRunner];
+}
+
 /** Runs background jobs for as long as `app` is listening. */
 export function registerJobRunner(app: FastifyInstance, context: AppContext): void {
-  let runnerPromise: Promise<Runner> | undefined;
+  let runnersPromise = Promise.resolve<Runner[]>([]);
   app.addHook('onListen', async () => {
-    runnerPromise = startJobRunner(context);
-    await runnerPromise;
+    runnersPromise = startJobRunners(context);
+    await runnersPromise;
   });
   app.addHook('onClose', async () => {
-    await (await runnerPromise)?.stop();
+    await Promise.all((await runnersPromise).map((runner) => runner.stop()));
   });
 }

@@ -1,8 +1,17 @@
-import { createId, truncateText } from '@dayleaf/core';
-import type { CompanionCard, ItemDraft } from './card-schemas';
+import { createId, getDueDate, getDueTime, truncateText, type DueFields } from '@dayleaf/core';
+import type { CompanionCard, ItemDraft, ItemSummary } from './card-schemas';
+
+const DEFAULT_ALARM_TIME = '09:00';
 
 export function createNoticeCard(title: string, message: string): CompanionCard {
   return { id: createId(), kind: 'notice', title, message };
+}
+
+/** A reminder needs a time at which to ring. */
+export function createItemCard(item: ItemDraft): CompanionCard {
+  const dueTime = item.dueTime ?? (item.hasAlarm ? DEFAULT_ALARM_TIME : null);
+  const routineRule = item.routineRule && { ...item.routineRule, time: dueTime };
+  return { id: createId(), kind: 'createItem', item: { ...item, dueTime, routineRule } };
 }
 
 export function createItemDraft(
@@ -19,5 +28,21 @@ export function createItemDraft(
     hasAlarm: fields.type === 'reminder',
     ...fields,
     title: truncateText(fields.title),
+  };
+}
+
+export function createItemSummary(
+  item: Omit<ItemSummary, 'dueDate' | 'dueTime'> & DueFields,
+  timeZone: string,
+): ItemSummary {
+  const { id, type, title, status, priority } = item;
+  return {
+    id,
+    type,
+    title,
+    status,
+    priority,
+    dueDate: getDueDate(item, timeZone),
+    dueTime: getDueTime(item, timeZone),
   };
 }

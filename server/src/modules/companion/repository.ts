@@ -1,5 +1,6 @@
-import { and, eq } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 import type { Executor } from '../../db/database';
+import { matchLiveRows } from '../../db/item-conditions';
 import { companionPermissions, companionRequests } from '../../db/tables/entities';
 import type { CompanionRequest } from '../sync/entities/companion';
 
@@ -22,4 +23,17 @@ export async function canReadAttachments(executor: Executor, ownerId: string): P
     .from(companionPermissions)
     .where(eq(companionPermissions.ownerId, ownerId));
   return rows.every((row) => row.readAttachments);
+}
+
+export async function listLatestCards(
+  executor: Executor,
+  ownerId: string,
+): Promise<CompanionRequest['resultCards']> {
+  const [request] = await executor
+    .select({ resultCards: companionRequests.resultCards })
+    .from(companionRequests)
+    .where(and(matchLiveRows(companionRequests, ownerId), eq(companionRequests.state, 'done')))
+    .orderBy(desc(companionRequests.createdAt))
+    .limit(1);
+  return request?.resultCards ?? [];
 }

@@ -1,20 +1,22 @@
-import type { Task, TaskList } from 'graphile-worker';
+import type { Task } from 'graphile-worker';
 import type { AppContext } from '../../context';
 import { createBuiltInEngine } from './engines/built-in-engine';
+import type { CompanionEngine } from './engines/engine';
+import { createModelEngine } from './engines/model-engine';
 import { companionJobSchema } from './job-queue';
 import { runCompanionJob } from './run-job';
 
-function createAnswerTask(context: AppContext): Task {
-  const engine = context.companionEngine ?? createBuiltInEngine();
+function createConfiguredEngine({ config, database }: AppContext): CompanionEngine {
+  const {
+    COMPANION_MODEL_URL: url,
+    COMPANION_MODEL_NAME: name,
+    COMPANION_MODEL_API_KEY: apiKey,
+  } = config;
+  return url ? createModelEngine(database, { url, name, apiKey }) : createBuiltInEngine(database);
+}
+
+export function createCompanionTask(context: AppContext): Task {
+  const engine = context.companionEngine ?? createConfiguredEngine(context);
   return (payload, { abortSignal }) =>
     runCompanionJob(context, engine, companionJobSchema.parse(payload), abortSignal);
-}
-
-export function createCompanionTasks(context: AppContext): TaskList {
-  return { answerTextRequest: createAnswerTask(context) };
-}
-
-/** These take seconds, so they run in a worker pool of their own and never delay a text request. */
-export function createAttachmentTasks(context: AppContext): TaskList {
-  return { answerAttachmentRequest: createAnswerTask(context) };
 }

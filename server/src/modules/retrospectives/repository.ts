@@ -78,6 +78,23 @@ export function listRoutines(executor: Executor, ownerId: string): Promise<Item[
     .orderBy(items.title);
 }
 
+export function listRoutineLogs(
+  executor: Executor,
+  ownerId: string,
+  { from, to }: Period,
+): Promise<PeriodActivity['routineLogs']> {
+  return executor
+    .select({
+      itemId: routineLogs.itemId,
+      date: routineLogs.date,
+      done: routineLogs.done,
+      skipped: routineLogs.skipped,
+    })
+    .from(routineLogs)
+    .where(and(matchLiveRows(routineLogs, ownerId), between(routineLogs.date, from, to)))
+    .orderBy(routineLogs.date);
+}
+
 export function listRecordFields(executor: Executor, ownerId: string): Promise<RecordField[]> {
   return executor
     .select()
@@ -150,16 +167,7 @@ export async function loadPeriodActivity(
       )
       .orderBy(pages.createdAt),
     projectCounts: await countItemsByProject(executor, ownerId, isFinished),
-    routineLogs: await executor
-      .select({
-        itemId: routineLogs.itemId,
-        date: routineLogs.date,
-        done: routineLogs.done,
-        skipped: routineLogs.skipped,
-      })
-      .from(routineLogs)
-      .where(and(matchLiveRows(routineLogs, ownerId), between(routineLogs.date, from, to)))
-      .orderBy(routineLogs.date),
+    routineLogs: await listRoutineLogs(executor, ownerId, period),
     dayCloses: await executor
       .select({ date: dayCloses.date, mood: dayCloses.mood, note: dayCloses.note })
       .from(dayCloses)

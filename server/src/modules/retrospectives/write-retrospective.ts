@@ -43,7 +43,7 @@ function countEntries(activity: PeriodActivity): number {
 
 function describePace({ current, previous, periodNoun }: Report): string {
   const [count, previousCount] = [countEntries(current), countEntries(previous)];
-  if (previousCount === 0) return `In this ${periodNoun}`;
+  if (previousCount === 0) return `Over this ${periodNoun},`;
   if (count >= previousCount * NOTABLE_PACE_RATIO)
     return `A fuller ${periodNoun} than the one before:`;
   if (previousCount >= count * NOTABLE_PACE_RATIO)

@@ -1,15 +1,32 @@
-import { createId, parseItemPhrase } from '@dayleaf/core';
+import type { Executor } from '../../../db/database';
+import { loadAnswerContext } from '../answers/answer-context';
+import { answerIntents } from '../answers/answer-intents';
+import { readDocuments } from '../documents/read-documents';
+import { parseDocument } from '../intents/parse-document';
+import { parseMessage, splitLines } from '../intents/parse-message';
 import type { CompanionEngine } from './engine';
 
-export function createBuiltInEngine(): CompanionEngine {
+const MAX_INSTRUCTION_LENGTH = 200;
+const ATTACHMENT_REFERENCE =
+  /\b(?:this(?! (?:week|month|year|morning|afternoon|evening|\w+day))|these|it|here|attach\w+|photo|picture|image|screenshot|pdf|file|document|scan|extract|(?:the|my) (?:bill|invoice|booking|ticket)|as an?)\b|^(?:please )?(?:read|add|save|import|summari[sz]e)$/i;
+
+/** Understands English by rules. It needs no model and no network. */
+export function createBuiltInEngine(executor: Executor): CompanionEngine {
   return {
-    async complete(input) {
-      const { titleWithDateText, ...phrase } = parseItemPhrase(input.text, input);
-      const item = { ...phrase, body: null, hasAlarm: phrase.type === 'reminder' };
-      return {
-        text: 'Ready when you are.',
-        cards: [{ id: createId(), kind: 'createItem', item }],
-      };
+    async complete(input, attachments) {
+      const { texts, notices } = await readDocuments(attachments, input.signal);
+      const context = await loadAnswerContext(executor, input);
+      // "Add this to my calendar" says what to do with the files, and is not a to-do of its own.
+      const isInstruction =
+        attachments.length > 0 &&
+        input.text.length <= MAX_INSTRUCTION_LENGTH &&
+        ATTACHMENT_REFERENCE.test(input.text);
+      const instruction = isInstruction ? splitLines(input.text).join(' ') : '';
+      return answerIntents(context, [
+        ...(isInstruction ? [] : parseMessage(input.text, context)),
+        ...texts.flatMap((text) => parseDocument(text, instruction, context)),
+        ...notices,
+      ]);
     },
   };
 }

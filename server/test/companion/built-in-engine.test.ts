@@ -1,0 +1,247 @@
+import { createDocument, getPlainText } from '@dayleaf/core';
+import { describe, expect, it } from 'vitest';
+import type { Item } from '../../src/modules/sync/entities/item';
+import { createTestAccount } from '../helpers/test-app';
+import { askCompanion, createListeningApp } from './requests';
+
+const ITEMS: Partial<Item>[] = [
+  { title: 'Dentist check-up', dueAt: '2027-01-12T20:00:00Z' },
+  { title: 'Pay rent', type: 'reminder', dueAt: '2027-01-09T14:00:00Z' },
+  { title: 'Call landlord', dueAt: '2027-01-09T03:00:00Z' },
+  { title: 'Call Mum' },
+  {
+    title: 'Renew passport',
+    dueAt: '2027-01-07T00:00:00Z',
+    allDay: true,
+    priority: 'high',
+    tags: ['travel'],
+  },
+  { title: 'Learn the ukulele' },
+  { title: 'Send invoice', status: 'done', closedAt: '2027-01-06T12:00:00Z' },
+  { title: 'Café with Zoë', type: 'event', dueAt: '2027-01-10T16:00:00Z' },
+  {
+    title: 'Stretch',
+    type: 'routine',
+    routineRule: { freq: 'daily', days: [], interval: 1, startDate: '2027-01-01', time: '07:00' },
+  },
+  {
+    title: 'Flat details',
+    type: 'memo',
+    body: createDocument('The wifi password is on the fridge'),
+  },
+  { title: 'Sell the piano', deletedAt: '2027-01-07T12:00:00Z' },
+];
+
+const app = await createListeningApp();
+// The companion changes nothing, so the tests can share one account.
+const account = await createTestAccount(app);
+for (const item of ITEMS) await account.saveEntity('item', { type: 'todo', ...item });
+const runningFieldId = await account.saveEntity('recordField', {
+  name: 'Running',
+  kind: 'duration',
+});
+await account.saveEntity('recordField', { name: 'Reading', kind: 'number', unit: 'pages' });
+await account.saveEntity('recordField', { name: 'Eating out', kind: 'number', unit: 'EUR' });
+await account.saveEntity('record', { date: '2027-01-05', values: { [runningFieldId]: 65 } });
+
+async function getCards(input: string) {
+  return (await askCompanion(account, input)).resultCards;
+}
+
+describe('creating', () => {
+  it.each([
+    [
+      'Remind me to pay rent next Monday 9am',
+      {
+        type: 'reminder',
+        title: 'Pay rent',
+        dueDate: '2027-01-11',
+        dueTime: '09:00',
+        hasAlarm: true,
+      },
+    ],
+    [
+      'Add book launch to my calendar on March 3',
+      { type: 'event', title: 'Book launch', dueDate: '2027-03-03' },
+    ],
+    [
+      'Remind me to floss every day at 10pm',
+      { type: 'routine', hasAlarm: true, routineRule: { freq: 'daily', time: '22:00' } },
+    ],
+    ['Note: the gate code is 4411', { type: 'memo', title: 'The gate code is 4411' }],
+    ['Picnic on June 31', { title: 'Picnic', dueDate: null, hasUnresolvedDate: true }],
+    ['Remind me to descale the kettle', { type: 'reminder', hasUnresolvedDate: true }],
+    ['Visited the aquarium yesterday', { type: 'event', dueDate: '2027-01-07' }],
+    ['Cancel the magazine', { type: 'todo', title: 'Cancel the magazine' }],
+    ['Move the sofa to the garage', { type: 'todo', title: 'Move the sofa to the garage' }],
+    ['Run for 30 minutes', { type: 'todo', dueDate: null }],
+  ])('proposes an item for "%s"', async (input, expectedItem) => {
+    expect(await getCards(input)).toMatchObject([{ kind: 'createItem', item: expectedItem }]);
+  });
+
+  it.each([
+    ['Buy stamps, email Jo and book a haircut', ['Buy stamps', 'Email Jo', 'Book a haircut']],
+    ['Vet Monday 3pm and haircut Friday', ['Vet', 'Haircut']],
+    ['Groceries: milk, eggs and bread', ['Milk', 'Eggs', 'Bread']],
+    ['Packing list\n- socks\n- [x] charger\n- sun cream', ['Socks', 'Sun cream']],
+    ['Buy salt and pepper', ['Buy salt and pepper']],
+    ['Wash and iron shirts', ['Wash and iron shirts']],
+  ])('splits %j into its items', async (input, expectedTitles) => {
+    expect(await getCards(input)).toMatchObject(
+      expectedTitles.map((title) => ({ item: { title } })),
+    );
+  });
+
+  it("gives a list's entries the date in its heading", async () => {
+    expect(await getCards('Tomorrow:\n- vet at 3\n- buy stamps')).toMatchObject([
+      { item: { title: 'Vet', dueDate: '2027-01-09', dueTime: '15:00' } },
+      { item: { title: 'Buy stamps', dueDate: '2027-01-09', dueTime: null } },
+    ]);
+  });
+
+  it('keeps all of a long text in a memo', async () => {
+    const input = 'The tide was out and the light was low. '.repeat(200).trim();
+
+    const [card] = await getCards(input);
+
+    expect(card.kind === 'createItem' && getPlainText(card.item.body)).toBe(input);
+  });
+
+  it('says how much of a very long list it left out', async () => {
+    const cards = await getCards('- socks\n'.repeat(130));
+
+    expect(cards.slice(100)).toMatchObject([
+      { kind: 'notice', message: expect.stringContaining('other 30') },
+    ]);
+  });
+
+  it.each([
+    ['Ran 30 minutes', '2027-01-08', 'Running', 30],
+    ['I jogged 5k in half an hour on Monday', '2027-01-04', 'Running', 30],
+    ['read twenty pages yesterday', '2027-01-07', 'Reading', 20],
+    ['Spent €24.50 on lunch', '2027-01-08', 'Eating out', 24.5],
+  ])('proposes a record for "%s"', async (input, date, name, value) => {
+    expect(await getCards(input)).toMatchObject([
+      { kind: 'createRecord', date, values: [{ name, value }] },
+    ]);
+  });
+});
+
+describe('changing', () => {
+  it.each([
+    ['Mark the rent as done', 'Pay rent', { action: 'complete' }],
+    ['I called the landlord', 'Call landlord', { action: 'complete' }],
+    ['I stretched yesterday', 'Stretch', { action: 'completeRoutineDay', date: '2027-01-07' }],
+    ['Skip stretching tomorrow', 'Stretch', { action: 'skipRoutineDay', date: '2027-01-09' }],
+    ['Reopen the invoice', 'Send invoice', { action: 'reopen' }],
+    [
+      'Move the dentist appointment to Thursday',
+      'Dentist check-up',
+      { dueDate: '2027-01-14', dueTime: '15:00' },
+    ],
+    ['Move the dentist to 4', 'Dentist check-up', { dueDate: '2027-01-12', dueTime: '16:00' }],
+    ['Push the dentist back two days', 'Dentist check-up', { dueDate: '2027-01-14' }],
+    ['Reschedule the dentist', 'Dentist check-up', { dueDate: null, hasUnresolvedDate: true }],
+    [
+      'Rename call mum to call Mum and Dad',
+      'Call Mum',
+      { action: 'rename', title: 'Call Mum and Dad' },
+    ],
+    ['Make the rent high priority', 'Pay rent', { action: 'reprioritize', priority: 'high' }],
+    [
+      'Let go of the ukulele because I have no time',
+      'Learn the ukulele',
+      { action: 'letGo', reason: 'I have no time' },
+    ],
+    ['Could you delete cafe with zoe?', 'Café with Zoë', { action: 'delete' }],
+  ])('proposes a change for "%s"', async (input, title, expectedChange) => {
+    expect(await getCards(input)).toMatchObject([
+      { kind: 'changeItem', item: { title }, change: expectedChange },
+    ]);
+  });
+
+  it('offers a choice when several items match', async () => {
+    expect(await getCards('Tick off the call')).toMatchObject([
+      {
+        kind: 'chooseItem',
+        options: [{ item: { title: 'Call Mum' } }, { item: { title: 'Call landlord' } }],
+      },
+    ]);
+  });
+
+  it('changes the items that a filter names', async () => {
+    expect(await getCards('Move everything overdue to tomorrow')).toMatchObject([
+      { item: { title: 'Renew passport' }, change: { dueDate: '2027-01-09' } },
+    ]);
+  });
+
+  it('takes "it" as the item of the previous answer', async () => {
+    await askCompanion(account, 'When is the dentist?');
+
+    expect(await getCards('Move it to Friday')).toMatchObject([
+      { item: { title: 'Dentist check-up' } },
+    ]);
+  });
+
+  it('does not match an item in Trash', async () => {
+    expect(await getCards('Delete the piano')).toEqual([]);
+  });
+
+  it("does not match another account's item", async () => {
+    const request = await askCompanion(await createTestAccount(app), 'Delete the dentist');
+
+    expect(request).toMatchObject({
+      resultCards: [],
+      replyText: expect.stringContaining('couldn’t find'),
+    });
+  });
+
+  it('leaves the items as they are', async () => {
+    const itemsBefore = await account.pullEntities('item');
+
+    await askCompanion(account, 'Buy stamps and delete the dentist');
+
+    expect(await account.pullEntities('item')).toEqual(itemsBefore);
+  });
+});
+
+describe('answering', () => {
+  it.each([
+    ['What’s due tomorrow?', ['Stretch', 'Pay rent']],
+    ['what do I have next week', ['Dentist check-up']],
+    ['Anything overdue?', ['Renew passport']],
+    ['What did I finish this week?', ['Send invoice']],
+    ['Show high priority tasks', ['Renew passport']],
+    ['Search for travel', ['Renew passport']],
+    ['Find the wifi password', ['Flat details']],
+  ])('lists the items for "%s"', async (input, expectedTitles) => {
+    expect(await getCards(input)).toMatchObject([
+      { kind: 'itemList', items: expectedTitles.map((title) => ({ title })) },
+    ]);
+  });
+
+  it('sums a record field', async () => {
+    const { replyText } = await askCompanion(account, 'How much did I run this week?');
+
+    expect(replyText).toBe('Running adds up to 1h 5m this week.');
+  });
+
+  it.each([
+    ['Look back on last month', '2026-12-01', '2026-12-31'],
+    ['How was my week?', '2027-01-04', '2027-01-10'],
+    ['Retrospective from Dec 1 to Dec 15', '2026-12-01', '2026-12-15'],
+    ['Look back on the last 30 days', '2026-12-10', '2027-01-08'],
+  ])('links a retrospective for "%s"', async (input, from, to) => {
+    expect(await getCards(input)).toMatchObject([{ kind: 'retrospective', from, to }]);
+  });
+
+  it.each(['Good morning!', 'help', 'What is the capital of Peru?', 'Tell me a joke'])(
+    'says what it can do in reply to "%s"',
+    async (input) => {
+      expect(await askCompanion(account, input)).toMatchObject({
+        resultCards: [],
+        replyText: expect.stringContaining('I can add'),
+      });
+    },
+  );
+});
