@@ -33,6 +33,7 @@ export function CaptureChips({ capture, sheets }: CaptureChipsProps): ReactEleme
   const { values, phrase, needsDate, updateDraft } = capture;
   const { type, priority, tags, routineRule } = values;
   const due = getDueSelection(values, timeZone);
+  const dateIcon = values.alarmAt ? 'bell' : 'calendar';
   const hasPriority = priority !== 'none';
   const changeDue = (selection: DueSelection): void =>
     updateDraft({ due: { selection, parsedDue: getParsedDue(phrase) } });
@@ -55,7 +56,7 @@ export function CaptureChips({ capture, sheets }: CaptureChipsProps): ReactEleme
       {routineRule && (
         <Chip
           label={formatSchedule(routineRule, today)}
-          icon="calendar"
+          icon={dateIcon}
           isSelected
           onPress={() => sheets.openSheet('rule')}
         />
@@ -63,7 +64,7 @@ export function CaptureChips({ capture, sheets }: CaptureChipsProps): ReactEleme
       {type !== 'routine' && type !== 'memo' && (
         <Chip
           label={getDueLabel()}
-          icon={values.alarmAt ? 'bell' : 'calendar'}
+          icon={dateIcon}
           color={needsDate ? 'warning' : undefined}
           isSelected={due.date !== null}
           onPress={() => sheets.openSheet('due')}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSheetState } from '@/features/items/hooks/useSheetState';
+import { isAlarmInPast } from '@/features/items/utils/alarmOptions';
 import { joinLines } from '@/features/items/utils/joinLines';
 import type { ItemType } from '@/shared/api/generated';
 import { Button } from '@/shared/components/Button';
@@ -23,6 +24,7 @@ const PLACEHOLDERS: Record<ItemType, string> = {
 function getHint({ text, values, needsDate }: Capture): string | undefined {
   if (needsDate) return "That date isn't clear. Pick one, or remove it.";
   if (values.title === '') return undefined;
+  if (isAlarmInPast(values)) return "That time has passed, so this won't ring.";
   if (values.type === 'reminder' && values.alarmAt === null)
     return 'Add a time and this reminder will ring.';
   return values.title.toLowerCase() === text.trim().toLowerCase()
@@ -55,7 +57,7 @@ export function CaptureForm({ initialDraft, defaults }: CaptureFormProps): React
         multiline
         readOnly={capture.isSubmitting}
         enterKeyHint="done"
-        submitBehavior="submit"
+        blurOnSubmit
         onChangeText={(text) => capture.updateDraft({ text: joinLines(text) })}
         onSubmitEditing={submitCapture}
         style={styles.input}

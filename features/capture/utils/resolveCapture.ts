@@ -9,6 +9,8 @@ import { createDailyRule } from '@/services/commands/routineRules';
 import type { ItemType, Priority, RoutineRule } from '@/shared/api/generated';
 import type { CaptureDefaults } from '../quickCaptureStore';
 
+const REMINDER_WORDING = /\bremind(?: me|er)\b/i;
+
 /** The typed text, and the choices made on the chips, which take precedence over it. */
 export interface CaptureDraft {
   text: string;
@@ -67,7 +69,16 @@ export function resolveCapture(
   if (type === 'routine') {
     const routineRule = draft.routineRule ??
       phrase.routineRule ?? { ...createDailyRule(date), time: phrase.dueTime };
-    return { values: { ...undatedValues, title: phrase.title, routineRule }, needsDate: false };
+    // A reminder that repeats is a routine with its alarm on.
+    const isReminder = defaults.type === 'reminder' || REMINDER_WORDING.test(draft.text);
+    const alarmAt =
+      isReminder && routineRule.time
+        ? createDueFields(date, routineRule.time, timeZone).dueAt
+        : null;
+    return {
+      values: { ...undatedValues, title: phrase.title, routineRule, alarmAt },
+      needsDate: false,
+    };
   }
 
   const pickedDue = getPickedDue(draft, phrase);

@@ -1,9 +1,4 @@
-import {
-  addCalendarDays,
-  getWeekStart,
-  type CalendarDate,
-  type WallClockTime,
-} from '@dayleaf/core';
+import { addCalendarDays, getWeekStart } from '@dayleaf/core';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWeekStart } from '@/services/hooks/useWeekStart';

@@ -1,5 +1,5 @@
 import { normalizeSearchText } from '@dayleaf/core';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { listTagsByUsage } from '@/repositories/itemTags';
 import { useLocalQuery } from '@/services/hooks/useLocalQuery';
@@ -18,7 +18,11 @@ interface TagsSheetProps extends SheetVisibility {
   onChange(tags: string[]): void;
 }
 
-function TagsForm({ tags, onChange, onClose }: Omit<TagsSheetProps, 'isOpen'>): ReactElement {
+interface TagsFormProps extends Omit<TagsSheetProps, 'isOpen'> {
+  onChangeText(text: string): void;
+}
+
+function TagsForm({ tags, onChange, onChangeText, onClose }: TagsFormProps): ReactElement {
   const [text, setText] = useState('');
   const [error, setError] = useState<string>();
   const { data: tagsInUse = [] } = useLocalQuery({
@@ -31,12 +35,17 @@ function TagsForm({ tags, onChange, onClose }: Omit<TagsSheetProps, 'isOpen'>): 
     .filter((tag) => !hasTag(tags, tag) && normalizeSearchText(tag).includes(searchText))
     .slice(0, MAX_SUGGESTION_COUNT);
 
+  function changeText(newText: string): void {
+    setText(newText);
+    onChangeText(newText);
+  }
+
   function submitTags(newTags: string[]): boolean {
     const result = tagsSchema.safeParse(newTags);
     setError(result.error?.issues[0]?.message);
     if (!result.success) return false;
     if (newTags.length > tags.length) onChange(newTags);
-    setText('');
+    changeText('');
     return true;
   }
 
@@ -51,7 +60,7 @@ function TagsForm({ tags, onChange, onClose }: Omit<TagsSheetProps, 'isOpen'>): 
         autoCorrect={false}
         enterKeyHint="done"
         submitBehavior="submit"
-        onChangeText={setText}
+        onChangeText={changeText}
         onSubmitEditing={() => submitTags(appendTags(tags, text))}
       />
       <View style={styles.chips}>
@@ -79,10 +88,21 @@ function TagsForm({ tags, onChange, onClose }: Omit<TagsSheetProps, 'isOpen'>): 
   );
 }
 
+/** Dismissing the sheet adds a tag that was typed but not yet submitted. */
 export function TagsSheet({ isOpen, ...formProps }: TagsSheetProps): ReactElement {
+  const { tags, onChange, onClose } = formProps;
+  const typedTextRef = useRef('');
+
+  function handleDismiss(): void {
+    const { data: newTags = tags } = tagsSchema.safeParse(appendTags(tags, typedTextRef.current));
+    typedTextRef.current = '';
+    if (newTags.length > tags.length) onChange(newTags);
+    onClose();
+  }
+
   return (
-    <BottomSheet isOpen={isOpen} onClose={formProps.onClose} title="Tags">
-      <TagsForm {...formProps} />
+    <BottomSheet isOpen={isOpen} onClose={handleDismiss} title="Tags">
+      <TagsForm {...formProps} onChangeText={(text) => (typedTextRef.current = text)} />
     </BottomSheet>
   );
 }

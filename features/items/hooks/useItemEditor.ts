@@ -4,7 +4,6 @@ import { useRef, useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { Keyboard, Platform } from 'react-native';
 import { useRichBody, type RichBodyEditor } from '@/features/editor/hooks/useRichBody';
-import type { Database } from '@/repositories/database';
 import { saveItemDraft, type ItemValues } from '@/repositories/itemDrafts';
 import { saveEditsAsDraft, saveItemEdits, type ItemEdits } from '@/services/commands/itemEdits';
 import { listChangedFieldNames } from '@/services/commands/itemValues';

@@ -9,6 +9,7 @@ import { COMPLETION_PAUSE_MS, FADE_DURATION_MS } from '@/shared/constants/motion
 import { useToday } from '@/shared/hooks/useToday';
 import { playLightHaptic } from '@/shared/utils/haptics';
 import { showToast } from '@/shared/utils/toast';
+import { ItemOperations } from '../utils/itemOperations';
 
 export interface RowCompletion {
   isCompletable: boolean;
@@ -43,7 +44,7 @@ export function useRowCompletion(entry: ItemListEntry): RowCompletion {
 
   async function saveCompletion(): Promise<void> {
     const isSaved = await runCommand((database) => setEntryDone(database, entry, true), {
-      undoMessage: 'Marked as done',
+      undoMessage: ItemOperations.complete.undoMessage,
     });
     if (!isSaved) setCompletingKey(null);
   }
@@ -51,7 +52,7 @@ export function useRowCompletion(entry: ItemListEntry): RowCompletion {
   function toggleCompletion(): void {
     if (isDone) {
       void runCommand((database) => setEntryDone(database, entry, false), {
-        undoMessage: 'Reopened',
+        undoMessage: ItemOperations.reopen.undoMessage,
       });
     } else if (isCompleting) {
       clearTimeout(timerRef.current);

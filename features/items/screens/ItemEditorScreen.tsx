@@ -2,7 +2,7 @@ import { createId, type CalendarDate } from '@dayleaf/core';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
-import { createNewItemEdits, loadItemEdits } from '@/services/commands/itemEdits';
+import { createNewItemEdits, loadItemEdits, type ItemEdits } from '@/services/commands/itemEdits';
 import { listChangedFieldNames } from '@/services/commands/itemValues';
 import { useLocalQuery } from '@/services/hooks/useLocalQuery';
 import type { ItemType } from '@/shared/api/generated';
@@ -35,7 +35,7 @@ export function ItemEditorScreen({ route }: StaticScreenProps<ItemEditorParams>)
 
   const query = useLocalQuery({
     queryKey: ['itemEdits', itemId, loadId],
-    topics: [],
+    topics: ['item'],
     load: async (database) => {
       const storedEdits = await loadItemEdits(database, itemId);
       if (storedEdits || !startsNewItem) return storedEdits;
@@ -43,18 +43,24 @@ export function ItemEditorScreen({ route }: StaticScreenProps<ItemEditorParams>)
       return createNewItemEdits(itemId, values, values);
     },
   });
-  const edits = query.data;
+  // The query waits for an item that a sync has yet to deliver. The form keeps its first result.
+  const [edits, setEdits] = useState<ItemEdits | null>(null);
+  if (edits === null && query.data) setEdits(query.data);
+
+  function reloadItem(): void {
+    setEdits(null);
+    setLoadId(createId());
+  }
 
   return (
     <Screen>
       {edits ? (
         <ItemForm
-          key={`${itemId}:${loadId}`}
           edits={edits}
           isDraftRestored={
             !startsNewItem && listChangedFieldNames(edits.baseValues, edits.values).length > 0
           }
-          onReload={() => setLoadId(createId())}
+          onReload={reloadItem}
         />
       ) : (
         <>

@@ -1,8 +1,9 @@
 import { isCompletableType } from '@dayleaf/core';
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '@/shared/components/Button';
 import { GUTTER, Spacing } from '@/shared/constants/layout';
+import { createThemedStyles } from '@/shared/hooks/useTheme';
 import type { ItemEditor } from '../../hooks/useItemEditor';
 import { ItemOperations } from '../../utils/itemOperations';
 
@@ -54,6 +55,7 @@ function listButtons({
 
 /** The main actions for the item's type and status. */
 export function EditorFooter(props: EditorFooterProps): ReactElement | null {
+  const styles = useStyles();
   const buttons = listButtons(props);
   if (buttons.length === 0) return null;
   return (
@@ -71,12 +73,14 @@ export function EditorFooter(props: EditorFooterProps): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   footer: {
     flexDirection: 'row',
     gap: Spacing.sm,
     paddingHorizontal: GUTTER,
-    paddingVertical: Spacing.md,
+    paddingVertical: Spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
   },
   button: { flex: 1 },
-});
+}));

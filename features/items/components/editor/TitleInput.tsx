@@ -40,7 +40,7 @@ export function TitleInput({
         multiline
         scrollEnabled={false}
         enterKeyHint="next"
-        submitBehavior="blurAndSubmit"
+        blurOnSubmit
         onChangeText={(text) => editor.changeValues({ title: joinLines(text) })}
         onSubmitEditing={editor.bodyEditor.focusBody}
         style={styles.input}

@@ -1,0 +1,80 @@
+import { getPlainText } from '@dayleaf/core';
+import { expect, test } from '../support/fixtures';
+import { getButton, getItemRow, typeQuickCapture } from '../support/itemActions';
+import { createTestSession, pullEntities, pushEntities } from '../support/testApi';
+import { swipeHorizontally } from '../support/touch';
+
+async function createSessionWithTodo(title: string) {
+  const session = await createTestSession();
+  await pushEntities(session, 'item', [{ type: 'todo', title }]);
+  return session;
+}
+
+test('a right swipe completes a to-do, and Undo brings it back', async ({ openDevice }) => {
+  const page = await openDevice(await createSessionWithTodo('Buy stamps'), { path: '/plan/todos' });
+
+  await swipeHorizontally(getItemRow(page, 'Buy stamps'), 160);
+  await expect(page.getByText('No to-dos right now')).toBeVisible();
+  await getButton(page, 'Undo').tap();
+
+  await expect(page.getByRole('checkbox', { name: 'Buy stamps' })).not.toBeChecked();
+  await expect(getItemRow(page, 'Buy stamps')).toBeInViewport({ ratio: 1 });
+});
+
+test('a left swipe reveals Tomorrow, which moves the to-do', async ({ openDevice }) => {
+  const page = await openDevice(await createSessionWithTodo('Buy stamps'), { path: '/plan/todos' });
+
+  await swipeHorizontally(getItemRow(page, 'Buy stamps'), -200);
+  await getButton(page, 'Tomorrow').tap();
+
+  await expect(getButton(page, 'Buy stamps, Tomorrow')).toBeVisible();
+});
+
+test('quick capture hands its text and chips to the editor', async ({ openDevice }) => {
+  const session = await createTestSession();
+  const page = await openDevice(session);
+  await typeQuickCapture(page, 'Book the ferry tomorrow #travel');
+
+  await getButton(page, 'More details').tap();
+  await getButton(page, 'Save').tap();
+
+  await expect
+    .poll(() => pullEntities(session, 'item'))
+    .toMatchObject([{ title: 'Book the ferry', tags: ['travel'], allDay: true }]);
+});
+
+test('going back straight after typing loses no character', async ({ openDevice }) => {
+  const session = await createTestSession();
+  const page = await openDevice(session, { path: '/notebook/memos' });
+  await getButton(page, 'New memo').tap();
+  await page.getByRole('textbox', { name: 'Notes' }).tap();
+
+  await page.keyboard.type('The key is under the blue pot');
+  await getButton(page, 'Back').tap();
+
+  await expect
+    .poll(async () => (await pullEntities(session, 'item')).map(({ body }) => getPlainText(body)))
+    .toEqual(['The key is under the blue pot']);
+});
+
+test('a linked item opens above the editor, which keeps its unsaved text', async ({
+  openDevice,
+}) => {
+  const session = await createTestSession();
+  const [memoId] = await pushEntities(session, 'item', [{ type: 'memo', title: 'Packing list' }]);
+  const [todoId] = await pushEntities(session, 'item', [
+    { type: 'todo', title: 'Pack', linkedItemIds: [memoId] },
+  ]);
+  const page = await openDevice(session, { path: '/plan/todos' });
+  const titleInput = page.getByRole('textbox', { name: 'Title' });
+  await getButton(page, 'Pack').tap();
+  await titleInput.fill('Pack the small bag');
+
+  await getButton(page, 'Linked, Packing list').tap();
+  await getButton(page, 'Packing list, Memo').tap();
+  await expect(titleInput).toHaveValue('Packing list');
+  await getButton(page, 'Back').tap();
+
+  await expect(page).toHaveURL(new RegExp(todoId));
+  await expect(titleInput).toHaveValue('Pack the small bag');
+});
