@@ -1,12 +1,17 @@
-import { addCalendarDays, getRuleOnDate, type CalendarDate } from '@dayleaf/core';
+import {
+  addCalendarDays,
+  getRuleOnDate,
+  isRoutineScheduled,
+  type CalendarDate,
+} from '@dayleaf/core';
 import {
   createRoutineHistory,
   getCurrentStreak,
   getRoutineDayState,
   type RoutineHistory,
 } from '@dayleaf/core/routines';
-import { and, between, isNull } from 'drizzle-orm';
-import type { Item, ItemStatus } from '@/shared/api/generated';
+import { and, between, isNull, sql } from 'drizzle-orm';
+import type { ItemStatus } from '@/shared/api/generated';
 import { groupBy } from '@/shared/utils/collections';
 import type { Database } from './database';
 import { findEntity } from './entities';
@@ -16,7 +21,7 @@ import { isAnyOf } from './tableRows';
 
 /** Covers the current week, whichever day it starts on. */
 const RECENT_DAY_COUNT = 14;
-const LOOKBACK_GROWTH_FACTOR = 4;
+const LOOKBACK_GROWTH_FACTOR = 8;
 
 /** Sorts after every wall-clock time. */
 export const NO_TIME = '24:00';
@@ -45,8 +50,9 @@ export async function loadRoutineHistories(
   if (routines.length === 0) return [];
   const { itemId, date, done, skipped, deletedAt } = routineLogs;
   const routineIds = routines.map(({ item }) => item.id);
-  const logs = await orm
-    .select({ itemId, date, done, skipped })
+  // Grouping the dates brings a long history out of SQLite in a few rows rather than thousands.
+  const logGroups = await orm
+    .select({ itemId, done, skipped, dates: sql<string>`group_concat(${date})` })
     .from(routineLogs)
     .where(
       and(
@@ -54,12 +60,18 @@ export async function loadRoutineHistories(
         range && between(date, range.startDate, range.endDate),
         isNull(deletedAt),
       ),
+    )
+    .groupBy(itemId, done, skipped);
+  const groupsByItemId = groupBy(logGroups, (group) => group.itemId);
+
+  return routines.map((routine) => {
+    const logs = (groupsByItemId.get(routine.item.id) ?? []).flatMap((group) =>
+      group.dates
+        .split(',')
+        .map((logDate) => ({ date: logDate, done: group.done, skipped: group.skipped })),
     );
-  const logsByItemId = groupBy(logs, (log) => log.itemId);
-  return routines.map((routine) => ({
-    ...routine,
-    history: createRoutineHistory(routine.item, logsByItemId.get(routine.item.id) ?? []),
-  }));
+    return { ...routine, history: createRoutineHistory(routine.item, logs) };
+  });
 }
 
 /** Reads `dayCount` days of logs, and looks further back only for streaks that span all of them. */
@@ -83,7 +95,7 @@ async function loadProgress(
   );
 }
 
-/** Returns routines by time of day. Each `history` holds at least the last two weeks. */
+/** Returns today's routines first, by time of day. Each `history` holds at least the last two weeks. */
 export async function listRoutineProgress(
   database: Database,
   statuses: ItemStatus[],
@@ -92,7 +104,12 @@ export async function listRoutineProgress(
   const routines = await listRoutines(database, statuses);
   const progress = await loadProgress(database, routines, today, RECENT_DAY_COUNT);
   const getSortKey = ({ item }: ItemListEntry): string =>
-    (getRuleOnDate(item, today)?.time ?? NO_TIME) + item.createdAt + item.id;
+    [
+      isRoutineScheduled(item, today) ? 0 : 1,
+      getRuleOnDate(item, today)?.time ?? NO_TIME,
+      item.createdAt,
+      item.id,
+    ].join();
   return progress.sort((left, right) => (getSortKey(left) < getSortKey(right) ? -1 : 1));
 }
 

@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@dayleaf/core';
 import { eq, sql } from 'drizzle-orm';
 import type { Entity, EntityType } from '@/shared/api/entities';
-import type { Item, ItemType } from '@/shared/api/generated';
+import type { Item, ItemType, RecordEntry } from '@/shared/api/generated';
 import { groupBy } from '@/shared/utils/collections';
 import type { Database } from './database';
 import { findEntities } from './entities';
@@ -26,6 +26,8 @@ export interface SearchResult {
   text: string;
   /** Set for an item. */
   item?: Item;
+  /** Set for a record. */
+  record?: RecordEntry;
   /** Set for a record or a day note. */
   date?: CalendarDate;
   /** Set for a board element. */
@@ -81,6 +83,7 @@ export async function loadSearchResults(
       title,
       text: details.join('\n'),
       item: 'priority' in entity ? entity : undefined,
+      record: 'values' in entity ? entity : undefined,
       date: 'date' in entity ? entity.date : undefined,
       board: 'sheetId' in entity ? locationsBySheetId.get(entity.sheetId) : undefined,
     };

@@ -33,12 +33,16 @@ export interface TrashEntry extends TrashEntryKey {
 
 type TrashRow = [TrashEntityType, string, TrashEntry['category'], string, string | null, string];
 
+/** A page without a title is known by its first words. */
+const PAGE_TITLE = sql`coalesce(
+  nullif(title, ''), (select substr(atom, 1, 80) from json_tree(content) where key = 'text'), '')`;
+
 /** Returns what was deleted at or after `cutoff`, latest first. A container is one entry. */
 export async function listTrashEntries({ orm }: Database, cutoff: string): Promise<TrashEntry[]> {
   const rows = await orm.values<TrashRow>(sql`
     select 'item', id, type, title, null, deleted_at from items where deleted_at >= ${cutoff}
     union all
-    select 'page', id, 'page', title, null, deleted_at from pages where deleted_at >= ${cutoff}
+    select 'page', id, 'page', ${PAGE_TITLE}, null, deleted_at from pages where deleted_at >= ${cutoff}
     union all
     select 'folder', id, 'folder', name, null, deleted_at from folders where deleted_at >= ${cutoff}
     union all

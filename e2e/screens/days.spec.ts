@@ -28,6 +28,7 @@ test('calendar and routines', async ({ openDevice }) => {
   await captureScreen(page, 'routines/routine', { includesOtherSizes: true });
 
   await page.getByRole('button', { name: 'Done today' }).tap();
+  await expect(page.getByText('Done for today.')).toBeVisible();
   await page.getByRole('button', { name: 'Previous month' }).tap();
   await captureScreen(page, 'routines/last-month');
   await page.getByRole('button', { name: ', done' }).first().tap();
@@ -68,7 +69,7 @@ test('search', async ({ openDevice }) => {
   await captureScreen(page, 'search/results', { includesOtherSizes: true });
 
   await page.getByRole('button', { name: 'Filters' }).tap();
-  await page.getByRole('radio', { name: 'Archived' }).tap();
+  await page.getByRole('checkbox', { name: 'Archived' }).tap();
   await page.getByRole('checkbox', { name: '#work' }).tap();
   await captureScreen(page, 'search/filters');
   await page.getByRole('button', { name: 'Show results' }).tap();

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { DayClose } from '@/shared/api/generated';
+import { useToday } from '@/shared/hooks/useToday';
 import { describeMood } from '../utils/moods';
 import { DayCard } from './DayCard';
 import { MoodFace } from './MoodFace';
@@ -12,11 +13,12 @@ export function DayCloseNote({
   dayClose: DayClose;
 }): ReactElement {
   const navigation = useNavigation();
+  const { today } = useToday();
   return (
     <DayCard
       leading={<MoodFace mood={mood} size={36} />}
-      title={describeMood(mood)}
-      subtitle={note.trim() || 'Day closed. Tap to add a note.'}
+      title={date === today ? `Day closed · ${describeMood(mood)}` : describeMood(mood)}
+      subtitle={note.trim() || 'Tap to add a note'}
       trailingIcon="edit-2"
       onPress={() => navigation.navigate('DayClosing', { date })}
     />

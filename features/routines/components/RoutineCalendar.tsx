@@ -15,6 +15,11 @@ import { formatDate } from '@/shared/utils/formatDate';
 import { useLogRoutineDay } from '../hooks/useLogRoutineDay';
 import { DAY_STATE_APPEARANCE } from '../utils/dayAppearance';
 
+const PLANNED_DAY_COLORS: DayAppearance['colors'] = {
+  background: 'surfaceMuted',
+  foreground: 'textSecondary',
+};
+
 const SKIP_OPTION: Option<RoutineLogState> = {
   value: 'skipped',
   label: 'Skipped',
@@ -50,7 +55,8 @@ export function RoutineCalendar({
     const state = getRoutineDayState(history, date, today);
     const { label, icon, ...colors } = DAY_STATE_APPEARANCE[state];
     return {
-      colors,
+      // Of the planned days, only today is tinted.
+      colors: state === 'due' && date > today ? PLANNED_DAY_COLORS : colors,
       description: label,
       isDisabled: date > today && state === 'unscheduled',
       marker: icon && state !== 'done' && <Icon name={icon} size={10} color={colors.foreground} />,

@@ -13,7 +13,8 @@ import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { GUTTER, MIN_TOUCH_TARGET, Spacing } from '@/shared/constants/layout';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
-import { describeSchedule } from '../utils/describeSchedule';
+import { useToday } from '@/shared/hooks/useToday';
+import { describeNextOccurrence, describeSchedule } from '../utils/describeSchedule';
 import { WeekStrip } from './WeekStrip';
 
 export function RoutineRow({ routine }: { routine: RoutineProgress }): ReactElement {
@@ -22,8 +23,11 @@ export function RoutineRow({ routine }: { routine: RoutineProgress }): ReactElem
   const navigation = useNavigation();
   const sheets = useSheetState<ItemSheetName>(item.id);
   const actions = useItemActions(routine, sheets.openSheet);
-  const schedule = describeSchedule(item);
+  const { today } = useToday();
   const isActive = item.status === 'open';
+  const schedule = [describeSchedule(item, today), isActive && describeNextOccurrence(item, today)]
+    .filter(Boolean)
+    .join(' · ');
 
   return (
     <View style={styles.row}>

@@ -24,7 +24,7 @@ export function RoutineSummary({
     <View style={styles.summary}>
       <View style={styles.titles}>
         <Text variant="overline" color="accent">
-          {describeSchedule(item)}
+          {describeSchedule(item, today)}
         </Text>
         <Text role="heading" variant="title">
           {item.title}

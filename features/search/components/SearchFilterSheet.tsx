@@ -10,7 +10,7 @@ import { GUTTER, Spacing } from '@/shared/constants/layout';
 import { ChipGroup } from './ChipGroup';
 import { TagChips } from './TagChips';
 
-const STATUSES: (ItemStatus | null)[] = [null, 'open', 'done', 'letGo', 'archived'];
+const STATUSES: ItemStatus[] = ['open', 'done', 'letGo', 'archived'];
 
 interface SearchFilterSheetProps extends SheetVisibility {
   filters: Required<SearchFilters>;
@@ -28,10 +28,10 @@ export function SearchFilterSheet({
         {STATUSES.map((status) => (
           <Chip
             key={status}
-            role="radio"
-            label={status ? STATUS_LABELS[status] : 'Any'}
+            role="checkbox"
+            label={STATUS_LABELS[status]}
             isSelected={status === filters.status}
-            onPress={() => onChange({ status })}
+            onPress={() => onChange({ status: status === filters.status ? null : status })}
           />
         ))}
       </ChipGroup>

@@ -1,10 +1,13 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
+import { RecordSheet } from '@/features/records/components/RecordSheet';
+import type { RecordTarget } from '@/features/records/utils/recordForm';
 import { listSearchTerms, type SearchFilters } from '@/repositories/search';
 import type { SearchResult } from '@/repositories/searchResults';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { QueryView } from '@/shared/components/QueryView';
+import { useTargetSheet } from '@/shared/hooks/useTargetSheet';
 import { useOpenSearchResult } from '../hooks/useOpenSearchResult';
 import { useRecentSearches } from '../hooks/useRecentSearches';
 import { useSearch } from '../hooks/useSearch';
@@ -41,7 +44,8 @@ function NoResults({ filters, onChangeFilters }: SearchResultsProps): ReactEleme
 export function SearchResults({ filters, onChangeFilters }: SearchResultsProps): ReactElement {
   const listRef = useRef<FlashListRef<SearchResult>>(null);
   const search = useSearch(filters);
-  const openSearchResult = useOpenSearchResult();
+  const recordSheet = useTargetSheet<RecordTarget>();
+  const openSearchResult = useOpenSearchResult(recordSheet.open);
   const { addRecentQuery } = useRecentSearches();
   const terms = listSearchTerms(filters.query);
 
@@ -81,6 +85,7 @@ export function SearchResults({ filters, onChangeFilters }: SearchResultsProps):
             keyboardDismissMode="on-drag"
             ListEmptyComponent={<NoResults filters={filters} onChangeFilters={onChangeFilters} />}
           />
+          <RecordSheet sheet={recordSheet} />
         </>
       )}
     </QueryView>

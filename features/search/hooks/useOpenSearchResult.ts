@@ -1,9 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import type { RecordTarget } from '@/features/records/utils/recordForm';
 import type { SearchResult } from '@/repositories/searchResults';
 
-export function useOpenSearchResult(): (result: SearchResult) => void {
+/** A record has no screen of its own, so it goes to `openRecord`. */
+export function useOpenSearchResult(
+  openRecord: (target: RecordTarget) => void,
+): (result: SearchResult) => void {
   const navigation = useNavigation();
-  return ({ category, entityId, date, board }) => {
+  return ({ category, entityId, date, board, record }) => {
+    if (record) return openRecord({ date: record.date, record });
     if (board) {
       const { projectId, sheetId } = board;
       return navigation.navigate('Project', { projectId, sheetId, elementId: entityId });
@@ -15,12 +20,6 @@ export function useOpenSearchResult(): (result: SearchResult) => void {
         return navigation.navigate('Project', { projectId: entityId });
       case 'dayClose':
         return navigation.navigate('DayClosing', { date });
-      case 'record':
-        return navigation.navigate(
-          'Tabs',
-          { screen: 'Notebook', params: { section: 'records' } },
-          { pop: true },
-        );
       default:
         return navigation.navigate('ItemEditor', { itemId: entityId });
     }

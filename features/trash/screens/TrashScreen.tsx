@@ -1,7 +1,7 @@
 import { TRASH_RETENTION_DAYS } from '@dayleaf/core';
 import { getTrashCutoff } from '@dayleaf/core/trash';
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { Database } from '@/repositories/database';
 import { listTrashEntries, TRASH_ENTITY_TYPES, type TrashEntry } from '@/repositories/trash';
 import { restoreFromTrash } from '@/services/commands/trash';
@@ -12,6 +12,7 @@ import { EmptyState } from '@/shared/components/EmptyState';
 import { StackHeader } from '@/shared/components/Header';
 import { QueryView } from '@/shared/components/QueryView';
 import { Screen } from '@/shared/components/Screen';
+import { useTargetSheet } from '@/shared/hooks/useTargetSheet';
 import { useToday } from '@/shared/hooks/useToday';
 import { DeleteForeverSheet } from '../components/DeleteForeverSheet';
 import { TrashRow, type ListedTrashEntry } from '../components/TrashRow';
@@ -35,11 +36,7 @@ export function TrashScreen(): ReactElement {
     topics: TRASH_ENTITY_TYPES,
     load: loadEntries,
   });
-  // `entries` outlives `isOpen`, so that the sheet keeps its text while it closes.
-  const [deletion, setDeletion] = useState<{ isOpen: boolean; entries: TrashEntry[] }>({
-    isOpen: false,
-    entries: [],
-  });
+  const deletionSheet = useTargetSheet<TrashEntry[]>();
   const entries = query.data ?? [];
 
   function restoreEntry(entry: TrashEntry): void {
@@ -58,7 +55,7 @@ export function TrashScreen(): ReactElement {
             <Button
               label="Empty Trash"
               variant="danger"
-              onPress={() => setDeletion({ isOpen: true, entries })}
+              onPress={() => deletionSheet.open(entries)}
             />
           )
         }
@@ -72,7 +69,7 @@ export function TrashScreen(): ReactElement {
               <TrashRow
                 entry={entry}
                 onRestore={() => restoreEntry(entry)}
-                onDelete={() => setDeletion({ isOpen: true, entries: [entry] })}
+                onDelete={() => deletionSheet.open([entry])}
               />
             )}
             maintainVisibleContentPosition={{ disabled: true }}
@@ -87,8 +84,9 @@ export function TrashScreen(): ReactElement {
         )}
       </QueryView>
       <DeleteForeverSheet
-        {...deletion}
-        onClose={() => setDeletion({ ...deletion, isOpen: false })}
+        entries={deletionSheet.target ?? []}
+        isOpen={deletionSheet.isOpen}
+        onClose={deletionSheet.close}
       />
     </Screen>
   );

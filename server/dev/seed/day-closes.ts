@@ -25,7 +25,7 @@ const DAY_CLOSES: [dayOffset: number, mood: number, note: string][] = [
 ];
 
 export function seedDayCloses(seed: SeedBuilder): void {
-  for (const [dayOffset, mood, note] of DAY_CLOSES) {
+  for (const [dayOffset, mood, note] of [...DAY_CLOSES].reverse()) {
     const date = seed.getDate(dayOffset);
     const closedAt = seed.getTimestamp(dayOffset, '21:40');
     // With the date as its key, the row gets the id that getDayCloseId derives.

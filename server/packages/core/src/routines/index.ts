@@ -1,5 +1,6 @@
 import {
   addCalendarDays,
+  getDayOfMonth,
   getUtcDate,
   listCalendarDates,
   type CalendarDate,
@@ -75,6 +76,13 @@ function getScheduleStart(schedule: RoutineSchedule, today: CalendarDate): Calen
   );
 }
 
+/** Within a month it builds no Date, which would dominate the walk over a long streak. */
+function getPreviousDate(date: CalendarDate): CalendarDate {
+  const dayOfMonth = getDayOfMonth(date);
+  if (dayOfMonth === 1) return addCalendarDays(date, -1);
+  return date.slice(0, 8) + String(dayOfMonth - 1).padStart(2, '0');
+}
+
 /** Days logged before the schedule began count only while they are consecutive. */
 function isStreakBreak(state: RoutineDayState, isBeforeSchedule: boolean): boolean {
   return state === 'missed' || (state === 'unscheduled' && isBeforeSchedule);
@@ -90,7 +98,7 @@ export function getCurrentStreak(
 ): { streak: number; breakDate: CalendarDate } {
   const scheduleStart = getScheduleStart(history.schedule, today);
   let streak = 0;
-  for (let date = today; ; date = addCalendarDays(date, -1)) {
+  for (let date = today; ; date = getPreviousDate(date)) {
     const state = getRoutineDayState(history, date, today);
     if (isStreakBreak(state, date < scheduleStart)) return { streak, breakDate: date };
     if (state === 'done') streak += 1;
