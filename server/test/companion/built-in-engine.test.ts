@@ -169,6 +169,13 @@ describe('changing', () => {
     ]);
   });
 
+  it('changes each of several named items', async () => {
+    expect(await getCards('Mark pay rent and call mum as done')).toMatchObject([
+      { item: { title: 'Pay rent' }, change: { action: 'complete' } },
+      { item: { title: 'Call Mum' }, change: { action: 'complete' } },
+    ]);
+  });
+
   it('changes the items that a filter names', async () => {
     expect(await getCards('Move everything overdue to tomorrow')).toMatchObject([
       { item: { title: 'Renew passport' }, change: { dueDate: '2027-01-09' } },

@@ -1,5 +1,5 @@
 import type { Period } from '@dayleaf/core/companion';
-import { and, between, countDistinct, desc, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, between, countDistinct, desc, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../db/database';
 import {
   matchClosedStatus,
@@ -43,16 +43,19 @@ const PERIOD_ITEM_COLUMNS = {
 
 export type PeriodItem = Pick<Item, keyof typeof PERIOD_ITEM_COLUMNS>;
 
-/** What an account did in a period. Every list is in chronological order. */
-export interface PeriodActivity {
+interface ItemActivity {
   finishedItems: PeriodItem[];
   letGoItems: PeriodItem[];
   openItems: PeriodItem[];
   events: PeriodItem[];
   memos: PeriodItem[];
-  pages: { title: string }[];
   /** Finished to-dos by project, most first. */
   projectCounts: { title: string; count: number }[];
+}
+
+/** What an account did in a period. Rows are in chronological order. */
+export interface PeriodActivity extends ItemActivity {
+  pages: { title: string }[];
   routineLogs: Pick<EntityByType['routineLog'], 'itemId' | 'date' | 'done' | 'skipped'>[];
   dayCloses: Pick<EntityByType['dayClose'], 'date' | 'mood' | 'note'>[];
   records: Pick<RecordEntry, 'date' | 'values'>[];
@@ -132,33 +135,47 @@ function countItemsByProject(
     .orderBy(desc(count), projects.title);
 }
 
+/** Reads every list of items in one scan of the table. */
+async function loadItemActivity(
+  executor: Executor,
+  { ownerId, period, timeZone }: PeriodQuery,
+): Promise<ItemActivity> {
+  const isClosed = matchInstantInPeriod(items.closedAt, period, timeZone);
+  const isDue = matchDueInPeriod(period, timeZone);
+  const isFinished = and(isClosed, matchClosedStatus('done'));
+  const listName = sql<keyof ItemActivity>`case
+    when ${isFinished} then 'finishedItems'
+    when ${and(isClosed, matchClosedStatus('letGo'))} then 'letGoItems'
+    when ${isDue} and ${items.status} = 'open' and ${items.type} in ('todo', 'reminder') then 'openItems'
+    when ${isDue} and ${items.type} = 'event' then 'events'
+    when ${matchInstantInPeriod(items.createdAt, period, timeZone)} and ${items.type} = 'memo' then 'memos'
+    end`;
+  const rows = await executor
+    .select({ ...PERIOD_ITEM_COLUMNS, listName })
+    .from(items)
+    .where(and(matchLiveRows(items, ownerId), isNotNull(listName)))
+    .orderBy(items.closedAt, items.dueAt, items.createdAt, items.id);
+  const selectList = (name: keyof ItemActivity): PeriodItem[] =>
+    rows.filter((row) => row.listName === name);
+
+  return {
+    finishedItems: selectList('finishedItems'),
+    letGoItems: selectList('letGoItems'),
+    openItems: selectList('openItems'),
+    events: selectList('events'),
+    memos: selectList('memos'),
+    projectCounts: await countItemsByProject(executor, ownerId, isFinished),
+  };
+}
+
 /** The queries run one after another, so that a retrospective holds one pooled connection at a time. */
 export async function loadPeriodActivity(
   executor: Executor,
   { ownerId, period, timeZone }: PeriodQuery,
 ): Promise<PeriodActivity> {
   const { from, to } = period;
-  const listItems = (
-    dateField: 'closedAt' | 'dueAt' | 'createdAt',
-    ...conditions: (SQL | undefined)[]
-  ): Promise<PeriodItem[]> =>
-    executor
-      .select(PERIOD_ITEM_COLUMNS)
-      .from(items)
-      .where(and(matchLiveRows(items, ownerId), ...conditions))
-      .orderBy(items[dateField], items.id);
-  const isClosed = matchInstantInPeriod(items.closedAt, period, timeZone);
-  const isCreated = matchInstantInPeriod(items.createdAt, period, timeZone);
-  const isDue = matchDueInPeriod(period, timeZone);
-  const isFinished = and(isClosed, matchClosedStatus('done'));
-  const isOpen = and(eq(items.status, 'open'), inArray(items.type, ['todo', 'reminder']));
-
   return {
-    finishedItems: await listItems('closedAt', isFinished),
-    letGoItems: await listItems('closedAt', isClosed, matchClosedStatus('letGo')),
-    openItems: await listItems('dueAt', isDue, isOpen),
-    events: await listItems('dueAt', isDue, eq(items.type, 'event')),
-    memos: await listItems('createdAt', isCreated, eq(items.type, 'memo')),
+    ...(await loadItemActivity(executor, { ownerId, period, timeZone })),
     pages: await executor
       .select({ title: pages.title })
       .from(pages)
@@ -166,7 +183,6 @@ export async function loadPeriodActivity(
         and(matchLiveRows(pages, ownerId), matchInstantInPeriod(pages.createdAt, period, timeZone)),
       )
       .orderBy(pages.createdAt),
-    projectCounts: await countItemsByProject(executor, ownerId, isFinished),
     routineLogs: await listRoutineLogs(executor, ownerId, period),
     dayCloses: await executor
       .select({ date: dayCloses.date, mood: dayCloses.mood, note: dayCloses.note })

@@ -80,13 +80,15 @@ export function getNthWeekday(
 
 export function addWorkdays(date: CalendarDate, workdayCount: number): CalendarDate {
   const step = Math.sign(workdayCount);
-  let weekday = getWeekday(date);
-  let dayCount = 0;
-  for (let remainingCount = Math.abs(workdayCount); remainingCount > 0; dayCount += step) {
-    weekday = (weekday + step + 7) % 7;
-    if (weekday !== SATURDAY && weekday !== SUNDAY) remainingCount -= 1;
+  // Whole weeks are skipped at once, which leaves one to five workdays to step through.
+  const weekCount = Math.max(0, Math.ceil(Math.abs(workdayCount) / 5) - 1);
+  let remainingCount = Math.abs(workdayCount) - weekCount * 5;
+  let result = addCalendarDays(date, step * weekCount * 7);
+  while (remainingCount > 0) {
+    result = addCalendarDays(result, step);
+    if (![SATURDAY, SUNDAY].includes(getWeekday(result))) remainingCount -= 1;
   }
-  return addCalendarDays(date, dayCount);
+  return result;
 }
 
 /** Adds the calendar part of `duration`. Returns null past the supported years. */
@@ -97,7 +99,8 @@ export function addDuration(
 ): CalendarDate | null {
   const wholeMonths = Math.trunc(duration.months);
   const dayCount = Math.round(duration.days + (duration.months - wholeMonths) * DAYS_PER_MONTH);
-  const approximateYear = getYear(date) + sign * (wholeMonths / 12 + dayCount / 365);
+  const approximateYear =
+    getYear(date) + sign * (wholeMonths / 12 + (dayCount + duration.workdays) / 365);
   if (approximateYear < MIN_YEAR || approximateYear > MAX_YEAR) return null;
 
   const monthStart = getMonthStart(date, sign * wholeMonths);

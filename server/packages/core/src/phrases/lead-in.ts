@@ -38,7 +38,7 @@ const TYPE_WORDINGS: { type: PhraseItemType; prefix: RegExp; suffix: RegExp }[] 
     type: 'event',
     prefix: createTypePrefix(
       '(?:calendar |timeline )?event',
-      `(?:add|put) ${DESTINATION}(?:calendar|timeline)`,
+      `(?:add|put) ${DESTINATION}(?:calendar|timeline)|(?:i|we) have an?(?= (?:\\w+ )?(?:appointment|meeting|interview|flight|party))`,
     ),
     suffix: createPattern` (?:${DESTINATION}(?:calendar|timeline)|as an event)$`,
   },
@@ -51,9 +51,9 @@ const TYPE_WORDINGS: { type: PhraseItemType; prefix: RegExp; suffix: RegExp }[] 
     type: 'todo',
     prefix: createTypePrefix(
       'to[- ]?do(?: item)?|task',
-      `todo|(?:add|put) ${DESTINATION}(?:to[- ]?do )?list|(?:don['’]?t|do not) forget|(?:(?:i|we) )?(?:really |still |also )?(?:remember|make sure|need|have|want|ought)(?= to )|i['’]ve got(?= to )|(?:i|we) (?:must|should|gotta)|gotta`,
+      `todo|(?:add|put) ${DESTINATION}(?:to[- ]?do )?list|(?:don['’]?t|do not) forget|(?:(?:i|we) )?(?:really |still |also )?(?:remember|make sure|need|have|want|ought)(?= to )|(?:i['’]ve )?got(?= to )|(?:i|we) (?:must|should|gotta)|gotta`,
     ),
-    suffix: createPattern` (?:(?:to|on|onto) (?:my|the) (?:(?:to[- ]?do |task )?list|to-?dos|tasks)|as a (?:to-?do|task))$`,
+    suffix: createPattern` (?:(?:to|on|onto) (?:my|the) (?:(?:to[- ]?do |task |shopping |grocery )?list|to-?dos|tasks)|as a (?:to-?do|task))$`,
   },
 ];
 

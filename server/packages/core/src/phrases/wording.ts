@@ -12,3 +12,8 @@ export function capitalizeTitle(title: string): string {
   if (/^\S*(?:[A-Z@]|[.:/]\S)/.test(title)) return title;
   return title.charAt(0).toUpperCase() + title.slice(1);
 }
+
+/** Removes a pair of quotation marks that encloses all of `text`. */
+export function removeQuotationMarks(text: string): string {
+  return text.replace(/^["“']([^"“”]*)["”']$/, '$1').trim();
+}

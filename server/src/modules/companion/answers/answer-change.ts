@@ -10,6 +10,8 @@ import { matchItems } from './match-items';
 import { resolveChange } from './resolve-change';
 
 const MAX_OPTION_COUNT = 8;
+const MAX_NAME_COUNT = 5;
+const NAME_SEPARATOR = /,? and |, /i;
 
 const ANY_ITEM: ItemEligibility = {
   types: itemTypeSchema.options,
@@ -63,6 +65,21 @@ function explainIneligibility({ title, type, status }: ItemSummary): string {
   return `“${title}” is still open.`;
 }
 
+/** "Delete the milk and the passport" names two items, unless one title has all of those words. */
+async function answerEachName(
+  context: AnswerContext,
+  names: string[],
+  change: RequestedChange,
+): Promise<CompanionReply> {
+  const replies: CompanionReply[] = [];
+  for (const target of names)
+    replies.push(await answerChange(context, { kind: 'change', target, change }));
+  return {
+    text: replies.flatMap(({ text }) => text || []).join(' '),
+    cards: replies.flatMap(({ cards }) => cards),
+  };
+}
+
 export async function answerChange(
   context: AnswerContext,
   { target, change, fallbackItem }: ChangeIntent,
@@ -89,6 +106,10 @@ export async function answerChange(
   }
 
   if (fallbackItem) return { text: '', cards: [createItemCard(fallbackItem)] };
+  const names = target.split(NAME_SEPARATOR);
+  if (names.length > 1 && names.length <= MAX_NAME_COUNT)
+    return answerEachName(context, names, change);
+
   const [namesake] = await matchItems(context, target, ANY_ITEM, true);
   const text = namesake
     ? explainIneligibility(namesake)

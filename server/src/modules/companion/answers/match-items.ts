@@ -52,10 +52,25 @@ function narrowItems(
   );
 }
 
-/**
- * Returns the items that `name` may mean, trying its words from the most exact reading to the
- * loosest. With `isStrict`, only whole words match and the verb has to match too.
- */
+/** Returns ever larger sets of the stems in `name`: its nouns, then its subject, then all of it. */
+function listReadings(name: string, undatedName: string, isStrict: boolean): string[][] {
+  const nouns = splitWords(undatedName).filter(
+    (word) => !GRAMMAR_WORDS.has(word) && !startsWithTaskVerb(word) && !word.endsWith('ing'),
+  );
+  const nounStems = isStrict ? [] : omitDescriptiveStems(nouns.map(getWordStem));
+  return [nounStems, listSearchStems(undatedName), listNameStems(name)].filter(
+    (stems, index, readings) => stems.length > (readings[index - 1]?.length ?? 0),
+  );
+}
+
+function createWholeWordTest(stems: string[]): (item: ItemSummary) => boolean {
+  return ({ title }) => {
+    const titleStems = listWordStems(title);
+    return stems.every((stem) => titleStems.includes(stem));
+  };
+}
+
+/** Returns the items that `name` may mean. With `isStrict`, only whole words match, and the verb has to match too. */
 export async function matchItems(
   context: AnswerContext,
   name: string,
@@ -69,32 +84,21 @@ export async function matchItems(
 
   const text = name.replace(/'s\b/g, '');
   const due = findDue(text, context);
-  const undatedName = removeSpans(text, due.spans);
-  const nouns = splitWords(undatedName).filter(
-    (word) => !startsWithTaskVerb(word) && !/ing$/.test(word),
-  );
-  const readings = [
-    listNameStems(name),
-    listSearchStems(undatedName),
-    isStrict
-      ? []
-      : omitDescriptiveStems(nouns.filter((word) => !GRAMMAR_WORDS.has(word)).map(getWordStem)),
-  ];
+  const readings = listReadings(name, removeSpans(text, due.spans), isStrict);
 
-  for (const [index, stems] of readings.entries()) {
-    if (stems.length === 0 || stems.length === readings[index - 1]?.length) continue;
-    const hasWholeWords = ({ title }: ItemSummary): boolean =>
-      stems.every((stem) => listWordStems(title).includes(stem));
-    const { items } = await findItemsByTitle(context, stems, eligibility);
-    const candidates = isStrict ? items.filter(hasWholeWords) : items;
-    if (candidates.length === 0) continue;
-    return narrowItems(candidates, [
-      hasWholeWords,
-      ({ dueDate }) => due.date !== null && dueDate === due.date,
-      ({ type }) => type === findTypeWording(name),
-      ({ status }) => status === 'open',
-      ({ title }) => listNameStems(title).length === stems.length,
-    ]);
+  // The loosest reading matches all that the others do, so they are queried only when it matches too much.
+  let candidates: ItemSummary[] = [];
+  for (const stems of readings) {
+    const { items, totalCount } = await findItemsByTitle(context, stems, eligibility);
+    if (totalCount > 0) candidates = isStrict ? items.filter(createWholeWordTest(stems)) : items;
+    if (totalCount === items.length) break;
   }
-  return [];
+
+  return narrowItems(candidates, [
+    ...readings.map(createWholeWordTest),
+    ({ dueDate }) => due.date !== null && dueDate === due.date,
+    ({ type }) => type === findTypeWording(name),
+    ({ status }) => status === 'open',
+    ({ title }) => readings.slice(-2).some((stems) => stems.join() === listNameStems(title).join()),
+  ]);
 }

@@ -45,5 +45,9 @@ export async function recognizeText(imageBytes: Uint8Array): Promise<string> {
     if (data.confidence > best.confidence && /[\p{L}\p{N}]{3}/u.test(data.text)) best = data;
     if (best.confidence >= SUFFICIENT_CONFIDENCE) break;
   }
-  return best.text;
+  // The edges of a page and its shadows come out as lines of punctuation.
+  return best.text
+    .split('\n')
+    .filter((line) => /[\p{L}\p{N}]{2}/u.test(line))
+    .join('\n');
 }

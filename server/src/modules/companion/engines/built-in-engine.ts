@@ -1,3 +1,4 @@
+import { parseItemPhrase } from '@dayleaf/core';
 import type { Executor } from '../../../db/database';
 import { loadAnswerContext } from '../answers/answer-context';
 import { answerIntents } from '../answers/answer-intents';
@@ -10,8 +11,16 @@ const MAX_INSTRUCTION_LENGTH = 200;
 const ATTACHMENT_REFERENCE =
   /\b(?:this(?! (?:week|month|year|morning|afternoon|evening|\w+day))|these|it|here|attach\w+|photo|picture|image|screenshot|pdf|file|document|scan|extract|(?:the|my) (?:bill|invoice|booking|ticket)|as an?)\b|^(?:please )?(?:read|add|save|import|summari[sz]e)$/i;
 
+/** V8 compiles a pattern over its first two uses, which would add about 250 ms to the first request. */
+function compilePhrasePatterns(): void {
+  const options = { referenceTime: new Date(), timeZone: 'UTC', locale: 'en' };
+  for (const text of ['Call in 2 days at 9', 'Call in 3 days at 5pm'])
+    parseItemPhrase(text, options);
+}
+
 /** Understands English by rules. It needs no model and no network. */
 export function createBuiltInEngine(executor: Executor): CompanionEngine {
+  compilePhrasePatterns();
   return {
     async complete(input, attachments) {
       const { texts, notices } = await readDocuments(attachments, input.signal);

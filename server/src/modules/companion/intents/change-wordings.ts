@@ -1,5 +1,5 @@
 import { MAX_LET_GO_REASON_LENGTH, truncateText, type CalendarDate } from '@dayleaf/core';
-import { capitalizeTitle, createPattern } from '@dayleaf/core/phrases';
+import { capitalizeTitle, createPattern, removeQuotationMarks } from '@dayleaf/core/phrases';
 import type { RequestedChange } from './intent';
 import { findPriorityWording } from './parse-item-filter';
 
@@ -27,7 +27,7 @@ export const CHANGE_WORDINGS: ChangeWording[] = [
       createPattern`^change ${NAME}(?:(?:'s)? (?:name|title) to | to (?=["“]))(?<value>.+)$`,
     ],
     createChange(value) {
-      const title = truncateText(value.replace(/^["“'](.*)["”']$/, '$1').trim());
+      const title = truncateText(removeQuotationMarks(value));
       return title ? { action: 'rename', title: capitalizeTitle(title) } : undefined;
     },
   },
@@ -99,7 +99,7 @@ export const CHANGE_WORDINGS: ChangeWording[] = [
     createChange: (value, date) => ({
       action: 'letGo',
       date,
-      reason: truncateText(capitalizeTitle(value), MAX_LET_GO_REASON_LENGTH),
+      reason: truncateText(capitalizeTitle(removeQuotationMarks(value)), MAX_LET_GO_REASON_LENGTH),
     }),
   },
   {

@@ -1,5 +1,5 @@
 import { createDocument, MAX_TITLE_LENGTH, parseItemPhrase, truncateText } from '@dayleaf/core';
-import { capitalizeTitle, parseLeadIn } from '@dayleaf/core/phrases';
+import { capitalizeTitle, parseLeadIn, removeQuotationMarks } from '@dayleaf/core/phrases';
 import type { ItemDraft } from '../card-schemas';
 import { createItemDraft } from '../cards';
 import type { IntentContext } from './intent';
@@ -23,7 +23,7 @@ export function createMemoDraft(text: string): ItemDraft {
 export function parseItemDraft(text: string, context: IntentContext): ItemDraft | undefined {
   const { titleWithDateText, ...phrase } = parseItemPhrase(text, context);
   const isAlarm = phrase.type === 'reminder' && phrase.dueTime !== null;
-  const title = phrase.title.replace(/^["“']([^"“”']*\S)["”']$/, '$1') || (isAlarm ? 'Alarm' : '');
+  const title = removeQuotationMarks(phrase.title) || (isAlarm ? 'Alarm' : '');
   if (!/[\p{L}\p{N}\p{Extended_Pictographic}]/u.test(title)) return undefined;
   return createItemDraft({
     ...phrase,

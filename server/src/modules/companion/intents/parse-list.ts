@@ -14,11 +14,11 @@ const INLINE_LIST =
   /^([^:]{0,40}\b(?:list|to[- ]?dos?|tasks|errands|chores|groceries|shopping|reminders|these|following)\b[^:]{0,30}): (.+,.+)$|^add (.+,.+) to (?:my|the) (?:\S+ )?(?:list|to-?dos|tasks)$/i;
 
 /** Returns the first of `lines` when it heads a list, and otherwise an empty string. */
-export function findListHeading([firstLine = '', secondLine]: string[]): string {
-  if (secondLine === undefined || LIST_MARKER.test(firstLine)) return '';
-  const isHeading =
-    firstLine.endsWith(':') || LIST_TITLE.test(firstLine) || LIST_MARKER.test(secondLine);
-  return isHeading ? firstLine : '';
+export function findListHeading([firstLine = '', ...entries]: string[]): string {
+  if (entries.length === 0 || LIST_MARKER.test(firstLine)) return '';
+  const hasMarkedEntries =
+    entries.filter((entry) => LIST_MARKER.test(entry)).length > entries.length / 2;
+  return firstLine.endsWith(':') || LIST_TITLE.test(firstLine) || hasMarkedEntries ? firstLine : '';
 }
 
 /** Fills in what `item` leaves open from `sharedText`, such as the heading "Remind me tomorrow to:". */
@@ -62,8 +62,9 @@ export function parseList(heading: string, entries: string[], context: IntentCon
 
 /** Reads "Groceries: milk, eggs and bread" and "add milk, eggs and bread to my list". */
 export function parseInlineList(line: string, context: IntentContext): Intent[] | undefined {
-  const [, heading = '', headedEntries, entries = headedEntries] = INLINE_LIST.exec(line) ?? [];
-  return entries
-    ? parseList(heading, entries.split(/, (?:and )?| and (?=[^,]*$)/i), context)
-    : undefined;
+  const [, heading = '', headedText, entriesText = headedText] = INLINE_LIST.exec(line) ?? [];
+  const entries = entriesText?.split(/, (?:and )?| and (?=[^,]*$)/i) ?? [];
+  const intents = parseList(heading, entries, context);
+  // In "To do: buy stamps, high priority" the second part has no subject, and so is not an entry.
+  return intents.length > 0 && intents.length === entries.length ? intents : undefined;
 }

@@ -21,8 +21,9 @@ import { parseRecord } from './parse-record';
 import { CANNOT_HELP_INTENT, parseSmallTalk } from './small-talk';
 import { splitClauses } from './split-clauses';
 
-// A longer line is prose to keep. The bound also keeps every wording pattern fast.
+// Past either bound, a message is prose to keep as a memo. They also limit the time that parsing takes.
 const MAX_REQUEST_LINE_LENGTH = 800;
+const MAX_CLAUSE_COUNT = 300;
 
 function parseCreation(text: string, context: IntentContext): Intent {
   const item = parseItemDraft(text, context);
@@ -78,7 +79,9 @@ function parseMemo(message: string, lines: string[], context: IntentContext): In
   const [firstLine = ''] = lines;
   const { type, subject } = parseLeadIn(firstLine);
   if (type !== 'memo') {
-    const isProse = lines.some((line) => line.length > MAX_REQUEST_LINE_LENGTH);
+    const isProse =
+      message.split(/[\n,;.?!]| (?:and|then|also|plus) /i).length > MAX_CLAUSE_COUNT ||
+      lines.some((line) => line.length > MAX_REQUEST_LINE_LENGTH);
     return isProse ? { kind: 'create', item: createMemoDraft(message) } : undefined;
   }
   if (lines.length === 1 && subject.length <= MAX_TITLE_LENGTH)

@@ -13,7 +13,8 @@ export function parsePastAction(text: string, context: IntentContext): Intent | 
   const action = statement.replace(SUBJECT, '');
   const [verb = ''] = splitWords(action);
   const date = due.date ?? context.today;
-  if (!isPastTense(verb) || date > context.today || /^got to /i.test(action)) return undefined;
+  if (!isPastTense(verb) || date > context.today || /^(?:got to|ran out) /i.test(action))
+    return undefined;
 
   // On its own, a word such as "baked" may be an adjective: "baked beans".
   const isCertain =

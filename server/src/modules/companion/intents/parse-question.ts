@@ -14,11 +14,11 @@ const QUESTION = createPattern`^${createAlternation(`
 const SHORT_QUESTION =
   /^(?:my )?(?:(?:today|tomorrow|this week|next week)(?:'s)? ?)?(?:overdue|upcoming|completed|agenda|schedule|plans?|due)? ?(?:to-?dos|tasks|items|reminders)?(?: ?(?:for )?(?:today|tomorrow|this week|next week))?$/i;
 const RETROSPECTIVE =
-  /\blook(?:ing)? back\b|^(?:(?:write|make|create|do|run|show|give|generate|i want|i'd like)(?: me)? )?(?:an? |my |the )?(?:\w+ly )?(?:retro(?:spective)?|recap|summary)\b|^(?:summari[sz]e|sum up|reflect on|recap|review|how (?:was|did|has|is)) (?:(?:my|this|last|the(?: last| past)?|\d+) ){0,2}(?:days?|weeks?|months?|quarter|year|today|yesterday|[a-z]+(?:ary|ber)|march|april|may|june|july|august)(?: 20\d\d)?(?: go| been| going| so far)?$|^how (?:did i do|am i doing|have i been doing)/i;
+  /\blook(?:ing)? back\b|^(?:(?:write|make|create|do|run|show|give|generate|i want|i'd like)(?: me)? )?(?:an? |my |the )?(?:\w+ly )?(?:retro(?:spective)?|recap|summary)\b|^(?:summari[sz]e|what happened(?: in)?|sum up|reflect on|recap|review|how (?:was|did|has|is)) (?:(?:my|this|last|the(?: last| past)?|\d+) ){0,2}(?:days?|weeks?|months?|quarter|year|today|yesterday|[a-z]+(?:ary|ber)|march|april|may|june|july|august)(?: 20\d\d)?(?: go| been| going| so far)?$|^how (?:did i do|am i doing|have i been doing)/i;
 const ITEM_TOPIC =
   /\b(?:due|over ?due|to[- ]?dos?|tasks?|items|reminders?|events?|routines?|habits|memos|notes|agenda|scheduled?|calendar|plans?|planned|plate|list|left|open|pending|outstanding|next$|coming up|upcoming|happening|urgent|important|priorit\w+|late|behind|miss(?:ed)?|finish(?:ed)?|completed?|done|accomplish\w*|achieved?|let go|g[ai]ve up|free|busy|tagged|i (?:have|got|do|doing)|(?:focus|work) on)\b|^what(?:'?s| is) (?:on|up|for|today|tomorrow)\b|^anything\b|\b(?:day|week|tomorrow|today) look|#/i;
 const SEARCH =
-  /^(?:search(?: (?:my \w+ )?for)?|(?:when|where)(?:'s| is| are| was| do i have(?: to)?| did i(?: put| save| write)?)|what (?:time|day) is(?! it\b)|(?:find|show|list|what|anything|any|do i have|is there)\b.*? (?:about|mentioning|containing|related to|called|named)) (.+?)(?: due)?$/i;
+  /^(?:search(?: (?:my \w+ )?for)?|(?:do i have|is there) an?(?! lot| busy)|(?:did|have) i \w+(?= the | my )|(?:when|where)(?:'s| is| are| was| do i have(?: to)?| did i(?: put| save| write)?)|what (?:time|day) is(?! it\b)|(?:find|show|list|what|anything|any|do i have|is there)\b.*? (?:about|mentioning|containing|related to|called|named)) (.+?)(?: due)?$/i;
 const AMBIGUOUS_SEARCH = /^(?:find(?: me)?|look (?:for|up)) (?!out\b)(.+)$/i;
 const LOOSE_SEARCH = /^(?:show(?: me)?|do i have|is there|did i|have i|what(?:'s| is) my) (.+)$/i;
 

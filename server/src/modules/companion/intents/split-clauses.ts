@@ -1,12 +1,14 @@
 import { parseItemPhrase } from '@dayleaf/core';
 import { parseLeadIn, removeCourtesies, startsWithTaskVerb } from '@dayleaf/core/phrases';
 import type { IntentContext } from './intent';
+import { parseChange } from './parse-change';
 import { isIrregularPastTense, splitWords } from './word-stems';
 
 const SEPARATOR =
   /(; ?|(?<!\b(?:dr|mrs?|ms|st|no|vs|[a-z]|jan|feb|mar|apr|aug|sept?|oct|nov|dec|mon|tues?|wed|thu|thurs|fri|sat|sun))\. |(?<=\w[?!]) |,? (?:and then|and also|and|then|also|plus) |, )/i;
 const COMMAND =
   /^(?:move|mark|delete|remove|rename|reschedule|postpone|push|cancel|complete|let go|skip|log|what|show me|i (?:\w+ed|need|have))\b/i;
+const CHANGE_VERB = /^(?:mark|move|push|rename|make|set)\b/i;
 // These carry on the clause before: "call Sam and ask about Friday", "print it and sign it".
 const CONTINUATION =
   /^(?:ask|tell|see|talk|find out|make sure|check (?:if|that|whether))\b|^\w+ (?:it|them|him|her)\b/i;
@@ -45,6 +47,13 @@ function startsNewClause(
     splitWords(left).at(-1) === leftTitle.toLowerCase();
   if (endsWithBareVerb) return false;
   if (COMMAND.test(request) || isIrregularPastTense(words[0] ?? '')) return true;
+  // "Mark buy milk and call Mum as done" is one request about two items.
+  if (
+    CHANGE_VERB.test(left) &&
+    !parseChange(left, context) &&
+    parseChange(left + separator + right, context)
+  )
+    return false;
   if (isDatedItem(left, context) && isDatedItem(request, context)) return true;
   const isErrand = /^go\b/i.test(leftTitle) && separator === ' and ' && SHOPPING.test(request);
   const isShoppingList = SHOPPING.test(left) && NOUN_OR_VERB.test(request) && /s$/i.test(request);

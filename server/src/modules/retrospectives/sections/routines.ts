@@ -11,6 +11,7 @@ import type { Report } from '../report';
 import type { PeriodActivity } from '../repository';
 
 const MIN_NOTABLE_STREAK = 3;
+const MIN_COMPARABLE_DAY_COUNT = 3;
 const MAX_ROUTINE_COUNT = 30;
 
 interface RoutineRate {
@@ -47,8 +48,11 @@ function listRoutineRates({ routines, today }: Report, activity: Report['current
 }
 
 function describeSpread(rates: RoutineRate[]): string {
-  const best = rates[0];
-  const worst = rates.at(-1);
+  const frequentRates = rates.filter(
+    ({ scheduledCount }) => scheduledCount >= MIN_COMPARABLE_DAY_COUNT,
+  );
+  const best = frequentRates[0];
+  const worst = frequentRates.at(-1);
   if (!best || !worst || best.percentage === worst.percentage) return '';
   return `${quoteText(best.title)} held steadiest, and ${quoteText(worst.title)} was the hardest to fit in.`;
 }

@@ -35,7 +35,9 @@ export const CASUAL_DAY_PARSERS = [
   createCasualDayParser('yesterday|last night', -1),
   createCasualDayParser(`today|2day|tdy|${TONIGHT}|this ${DAY_PERIOD}`, 0),
   createCasualDayParser(`${TOMORROW}|the (?:next|following) day`, 1),
-  createCasualDayParser(`(?:(?:the )?day )?after ${TOMORROW}|overmorrow`, 2),
+  createCasualDayParser(`(?:the )?day after ${TOMORROW}|overmorrow`, 2),
+  createCasualDayParser('today week(?! \\d)', 7),
+  createCasualDayParser(`${TOMORROW} week(?! \\d)`, 8),
   nextWorkdayParser,
   unknownDayParser,
 ];

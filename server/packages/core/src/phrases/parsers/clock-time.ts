@@ -1,5 +1,5 @@
 import type { FragmentParser } from '../fragment';
-import { DAY_PERIOD, MONTH, TONIGHT } from '../vocabulary/calendar';
+import { DAY_PERIOD, MONTH, TOMORROW, TONIGHT, WEEKDAY } from '../vocabulary/calendar';
 import {
   CLOCK,
   getMinuteOfDay,
@@ -23,7 +23,7 @@ const NON_TIME_PREPOSITION =
   /\b(?:look(?:ing)?|aim|priced?|valued|sell|cap|capped|retire|increase|decrease|reduce|raise|cut|multiply|divide|one|\d)(?: it)? (?:at|by) $|\b(?:increase|decrease|reduce|raise|lower|multiply|divide)\b.* by $|\b(?:thermostat|volume) at $/i;
 const MEASUREMENT_VERB = /\b(?:bake|roast|oven|preheat|cook|sell|price|buy|bid)\b/i;
 const SCRIPTURE_BEFORE = /\b(?:read|study|memori[sz]e|on) (?:john|mark|luke|matthew|james|acts) $/i;
-const DAY_PERIOD_AFTER = createPattern`^ (?:${TONIGHT}|(?:in the|this|at|tomorrow|(?:on )?[a-z]+day) ${DAY_PERIOD})\b`;
+const DAY_PERIOD_AFTER = createPattern`^ (?:${TONIGHT}|in the [ap]m|(?:in the|this|at|${TOMORROW}|(?:on |this |next )?${WEEKDAY}) ${DAY_PERIOD})\b`;
 const MONTH_BEFORE = createPattern`\b${MONTH}\.? $`;
 const MONTH_AFTER = createPattern`^ ${MONTH}\b(?! \d{1,2}\b)`;
 
@@ -76,7 +76,11 @@ const bareTimeParser: FragmentParser = {
       if (MEASUREMENT_VERB.test(before)) return null;
       return { time, isAmbiguous: !/(?:\bat|@|around) ?$/i.test(before) };
     }
-    return { time, isAmbiguous: !hasPreposition && !DAY_PERIOD_AFTER.test(after) };
+    const hasSpokenMinutes = /[- ](?:fifteen|thirty|forty[- ]five)$/i.test(text);
+    return {
+      time,
+      isAmbiguous: !hasPreposition && !hasSpokenMinutes && !DAY_PERIOD_AFTER.test(after),
+    };
   },
 };
 

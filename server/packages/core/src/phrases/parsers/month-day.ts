@@ -107,13 +107,23 @@ const dayOfMonthParser: FragmentParser = {
   },
 };
 
+/** "On the 22", but not "1 on 1". */
+const dayNumberParser: FragmentParser = {
+  pattern: createWordPattern`on (?:the )?([12]?\d|3[01])(?! ${MONTH}\b)`,
+  extract: ([, dayText], scope) =>
+    endsClause(scope) && !isLabelOrQuantity(scope) && !/\d $/.test(scope.before)
+      ? { date: listNearestDays(scope, Number(dayText))[0] ?? null }
+      : null,
+};
+
 /** "Thu the 21st". It is unresolved when no 21st in the next few months is a Thursday. */
 const weekdayWithDayParser: FragmentParser = {
-  pattern: createWordPattern`(?:(?:this|next) )?(${WEEKDAY})\.?,? (?:the )?(${ORDINAL})(?! (?:of )?${MONTH}\b)`,
+  pattern: createWordPattern`(?:(?:this|next) )?(${WEEKDAY})\.?,? (?:the )?(${ORDINAL}|(?:1[3-9]|[23]\d)${NOT_A_TIME}(?![-/]))(?! (?:of )?${MONTH}\b)`,
   extract([, name = '', dayText = ''], scope) {
-    if (!endsClause(scope)) return null;
     const dates = listNearestDays(scope, parseNumberPhrase(dayText));
-    return { date: dates.find((date) => getWeekday(date) === parseWeekday(name)) ?? null };
+    const date = dates.find((candidate) => getWeekday(candidate) === parseWeekday(name)) ?? null;
+    if (/\d$/.test(dayText)) return date && endsClause(scope) ? { date } : null;
+    return date || endsClause(scope) ? { date } : null;
   },
 };
 
@@ -131,6 +141,7 @@ export const MONTH_DAY_PARSERS = [
   monthFirstParser,
   dayFirstParser,
   dayOfMonthParser,
+  dayNumberParser,
   weekdayWithDayParser,
   dayOfRelativeMonthParser,
 ];

@@ -29,7 +29,7 @@ function parseMinuteAmount(text: string): number {
 
 /** "Quarter to 4pm", "twenty past seven", and the British "half seven". */
 const relativeMinutesParser: FragmentParser = {
-  pattern: createWordPattern`(?:((?:a )?quarter|half|${CARDINAL})( min(?:ute)?s?)?[- ](past|after|to|till?|before|of)|half)[- ](${HOUR}(?: ${O_CLOCK})?(?: ?${MERIDIEM})?|noon|midday|midnight)`,
+  pattern: createWordPattern`(?:((?:a )?quarter|half|${CARDINAL})( min(?:ute)?s?)?[- ](past|after|to|till?|before|of)|half)[- ](${HOUR}(?:h| ${O_CLOCK})?(?: ?${MERIDIEM})?|noon|midday|midnight)`,
   extract([, amountText = 'half', minuteUnit, relation = '', hourText = ''], scope) {
     const amount = parseMinuteAmount(amountText);
     const time = parseClockTime(hourText);
@@ -103,6 +103,7 @@ export const SPOKEN_TIME_PARSERS = [
     'cob|eob|(?:the )?(?:close|end) of (?:business(?: day)?|play|(?:the )?work ?day)',
     17,
   ),
+  createNamedTimeParser('(?:dinner|supper) ?time', 18),
   dayPeriodParser,
   dailyActivityParser,
   informalTimeParser,

@@ -35,12 +35,13 @@ function isConfirmedBy(
 export const ambiguityRefiner: Refiner = {
   refine({ text }, results) {
     const fragments = results.map(readFragment);
-    const isKept = fragments.map(
-      (fragment, index) =>
-        !fragment.isAmbiguous ||
-        isConfirmedBy(text, fragment, fragments[index - 1]) ||
-        isConfirmedBy(text, fragment, fragments[index + 1]),
-    );
-    return results.filter((_, index) => isKept[index]);
+    // A confirmed fragment can confirm the next, as in "tomorrow morning 7".
+    for (const [index, fragment] of fragments.entries()) {
+      const neighbors = [fragments[index - 1], fragments[index + 1]];
+      fragment.isAmbiguous &&= !neighbors.some((neighbor) =>
+        isConfirmedBy(text, fragment, neighbor),
+      );
+    }
+    return results.filter((_, index) => !fragments[index]?.isAmbiguous);
   },
 };

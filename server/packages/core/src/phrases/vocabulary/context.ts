@@ -21,7 +21,8 @@ const FUNCTION_WORD = createAlternation(`
 
 const STARTS_WITH_TASK_VERB = createPattern`^ ?${TASK_VERB}(?![\w-])`;
 const CLAUSE_END = createPattern`^ ?(?:$|[,.;:!?()@–—${MASK_CHARACTER}](?!\d)|@|- )|^ ${FUNCTION_WORD}\b|^ (?:the )?\d{1,4}(?:[-/:]\d| ?[ap]m|st|nd|rd|th| ${MONTH}\b)`;
-const CLAUSE_START = /(?:^|[,.;:!?] )(?:(?:on|by|at|before) )?$/i;
+const LEADING_DAY = `(?:(?:on|this|next) )?(?:today|${TOMORROW}|${TONIGHT}|${WEEKDAY})(?: ${DAY_PERIOD})?`;
+const CLAUSE_START = createPattern`(?:^|[,.;:!?] )(?:${LEADING_DAY} |\w+ (?:day|week|month)s? )?(?:(?:on|by|at|before|after) )?$`;
 const DATE_PREPOSITION = /\b(?:on|by|due|before|after|until|till?|around|starting|deadline):? $/i;
 const DETERMINER = /(?:\b(?:the|an?|my|our|your|his|their|some|any|no)|\w's) $/i;
 
