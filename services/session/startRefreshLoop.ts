@@ -5,13 +5,13 @@ import { createRetryLoop, type RetryLoop } from '@/services/sync/createRetryLoop
 import { useClockStore } from '@/shared/hooks/useToday';
 import type { SessionManager, SessionState } from './sessionManager';
 
-const THROTTLE_MS = 2000;
 const WATCHED_TOPICS: ChangeTopic[] = ['item', 'routineLog', 'preference'];
 
 interface RefreshLoopOptions {
   sessionManager: SessionManager;
   crashReporter: CrashReporter;
-  /** Pulled changes are always throttled, so that a long first sync causes few runs. */
+  /** How long pulled changes wait in the foreground, so that a long first sync causes few runs. */
+  throttleMs: number;
   throttlesLocalEdits: boolean;
   refresh(sessionState: SessionState): Promise<void>;
 }
@@ -24,6 +24,7 @@ interface RefreshLoopOptions {
 export function startRefreshLoop({
   sessionManager,
   crashReporter,
+  throttleMs,
   throttlesLocalEdits,
   refresh,
 }: RefreshLoopOptions): RetryLoop {
@@ -51,7 +52,7 @@ export function startRefreshLoop({
     const isUrgentEdit = changedTopics.has('outbox') && !throttlesLocalEdits;
     // The OS suspends timers in the background.
     if (isUrgentEdit || AppState.currentState === 'background') loop.requestRun();
-    else throttleTimer ??= setTimeout(loop.requestRun, THROTTLE_MS);
+    else throttleTimer ??= setTimeout(loop.requestRun, throttleMs);
   }
 
   store.subscribe(({ isRestored, activeSession }) => {
