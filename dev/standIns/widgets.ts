@@ -1,5 +1,6 @@
 import type { WidgetPublisher } from '@/services/platform/widgets';
 
+/** A browser has no home screen. */
 export function createStandInWidgetPublisher(): WidgetPublisher {
-  return {};
+  return { publishTimeline: async () => undefined, setRefreshListener: () => undefined };
 }
