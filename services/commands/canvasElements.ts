@@ -1,4 +1,4 @@
-import { normalizeTableRows } from '@dayleaf/core/board';
+import { normalizeTableRows, type Size } from '@dayleaf/core/board';
 import type { Database } from '@/repositories/database';
 import type { BoardElement, ElementContent } from '@/shared/api/generated';
 import { getEntity, updateEntity } from './entities';
@@ -21,6 +21,14 @@ interface TextChange {
   text: string;
   /** The text and the element's `revision` when editing began. */
   baseText: string;
+  baseRevision?: number;
+}
+
+interface DrawingChange {
+  elementId: string;
+  attachmentId: string;
+  size: Size;
+  /** The element's `revision` when the drawing editor opened. */
   baseRevision?: number;
 }
 
@@ -73,4 +81,13 @@ export function saveElementText(
       hasConflict ? { baseRevision } : {},
     );
   });
+}
+
+/** Like `saveElementText`, keeps the drawing although another device has redrawn or deleted the element. */
+export function saveElementDrawing(
+  database: Database,
+  { elementId, attachmentId, size, baseRevision }: DrawingChange,
+): Promise<BoardElement> {
+  const fields = { ...size, content: { attachmentId }, deletedAt: null };
+  return updateEntity(database, 'boardElement', elementId, fields, { baseRevision });
 }

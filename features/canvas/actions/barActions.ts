@@ -64,7 +64,7 @@ function listKindActions(canvas: EditableCanvas, node: CanvasNode): ElementActio
   const color: ElementAction = {
     label: 'Colour',
     icon: 'droplet',
-    onPress: () => canvas.setDialog({ type: 'color', elementId: element.id }),
+    onPress: () => canvas.setDialog({ type: 'color', element }),
   };
   const collapse: ElementAction = {
     label: element.collapsed ? 'Expand' : 'Collapse',
@@ -146,7 +146,7 @@ export function listBarActions(canvas: EditableCanvas, node: CanvasNode): Elemen
       accessibilityLabel: 'Put in a section or collection',
       icon: 'log-in',
       isHidden: listContainers(canvas.scene, node).length === 0,
-      onPress: () => canvas.setDialog({ type: 'container', elementId }),
+      onPress: () => canvas.setDialog({ type: 'container', element: node.element }),
     },
     {
       label: 'More',

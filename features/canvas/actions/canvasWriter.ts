@@ -1,6 +1,8 @@
+import type { Size } from '@dayleaf/core/board';
 import type { VisibleElement } from '@/features/boards/boardView';
 import {
   getContentText,
+  saveElementDrawing,
   saveElementText,
   updateElements,
   type ElementChange,
@@ -16,6 +18,7 @@ export interface CanvasWriter {
   saveChanges(changes: ElementChange[]): Promise<boolean>;
   saveNewElement(element: VisibleElement): Promise<boolean>;
   saveText(textEdit: TextEdit): Promise<boolean>;
+  replaceDrawing(element: VisibleElement, attachmentId: string, size: Size): Promise<boolean>;
 }
 
 export function createCanvasWriter(
@@ -55,5 +58,17 @@ export function createCanvasWriter(
     );
   }
 
-  return { saveChanges, saveNewElement, saveText };
+  function replaceDrawing(
+    { id, revision }: VisibleElement,
+    attachmentId: string,
+    size: Size,
+  ): Promise<boolean> {
+    return runOptimisticEdit(
+      (elements) => applyChanges(elements, [{ id, ...size, content: { attachmentId } }]),
+      (database) =>
+        saveElementDrawing(database, { elementId: id, attachmentId, size, baseRevision: revision }),
+    );
+  }
+
+  return { saveChanges, saveNewElement, saveText, replaceDrawing };
 }

@@ -48,7 +48,7 @@ function insertElement(canvas: EditableCanvas, element: VisibleElement): Promise
 
 export async function addElement(canvas: EditableCanvas, kind: ElementKind): Promise<void> {
   canvas.textEditor.finishEdit();
-  if (kind === 'drawing') return canvas.setDialog({ type: 'drawing', elementId: null });
+  if (kind === 'drawing') return canvas.setDialog({ type: 'drawing' });
   const element = buildPositionedElement(canvas, kind);
   if (kind === 'card') return startDraft(canvas, element);
   if (!(await insertElement(canvas, element))) return;
@@ -112,11 +112,8 @@ export function saveDrawing(
   const { w, h } = element ?? ELEMENT_KINDS.drawing.initialSize;
   const getSide = (ratio: number): number =>
     Math.max(MIN_DRAWING_SIDE, Math.round(Math.max(w, h) * Math.min(1, ratio)));
-  const fields = {
-    w: getSide(aspectRatio),
-    h: getSide(1 / aspectRatio),
-    content: { attachmentId },
-  };
-  if (element) void canvas.writer.saveChanges([{ id: element.id, ...fields }]);
-  else void insertElement(canvas, buildPositionedElement(canvas, 'drawing', fields));
+  const size = { w: getSide(aspectRatio), h: getSide(1 / aspectRatio) };
+  if (element) return void canvas.writer.replaceDrawing(element, attachmentId, size);
+  const fields = { ...size, content: { attachmentId } };
+  void insertElement(canvas, buildPositionedElement(canvas, 'drawing', fields));
 }

@@ -1,4 +1,8 @@
-import { normalizeTableRows } from '@dayleaf/core/board';
+import {
+  MAX_TABLE_COLUMN_COUNT,
+  MAX_TABLE_ROW_COUNT,
+  normalizeTableRows,
+} from '@dayleaf/core/board';
 import type { VisibleElement } from '@/features/boards/boardView';
 import type { TableCell } from '@/services/commands/canvasElements';
 import { showErrorToast } from '@/shared/utils/toast';
@@ -8,8 +12,6 @@ import {
   countColumns,
   insertColumn,
   insertRow,
-  MAX_COLUMN_COUNT,
-  MAX_ROW_COUNT,
   removeColumn,
   removeRow,
 } from '../utils/tableEdits';
@@ -45,18 +47,18 @@ export function listTableActions(canvas: EditableCanvas, table: VisibleElement):
       accessibilityLabel: 'Add row',
       icon: 'plus-circle',
       onPress: () =>
-        rows.length < MAX_ROW_COUNT
+        rows.length < MAX_TABLE_ROW_COUNT
           ? saveRows(insertRow(rows, rowIndex + 1), { rowIndex: rowIndex + 1 })
-          : showErrorToast(`A table holds up to ${MAX_ROW_COUNT} rows.`),
+          : showErrorToast(`A table holds up to ${MAX_TABLE_ROW_COUNT} rows.`),
     },
     {
       label: 'Column',
       accessibilityLabel: 'Add column',
       icon: 'plus-circle',
       onPress: () =>
-        countColumns(rows) < MAX_COLUMN_COUNT
+        countColumns(rows) < MAX_TABLE_COLUMN_COUNT
           ? saveRows(insertColumn(rows, columnIndex + 1), { columnIndex: columnIndex + 1 })
-          : showErrorToast(`A table holds up to ${MAX_COLUMN_COUNT} columns.`),
+          : showErrorToast(`A table holds up to ${MAX_TABLE_COLUMN_COUNT} columns.`),
     },
     {
       label: 'Row',

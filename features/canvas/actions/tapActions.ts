@@ -35,7 +35,7 @@ export function openElement(
       if (element.itemId !== null) canvas.editing.openItem(element.itemId);
       return;
     case 'drawing':
-      return canvas.setDialog({ type: 'drawing', elementId: element.id });
+      return canvas.setDialog({ type: 'drawing', element });
     case 'table':
       return editTableCell(canvas, element, cell ?? getActiveCell(canvas, element));
     default:

@@ -20,7 +20,7 @@ interface CanvasDialogsProps {
 
 export function CanvasDialogs({ canvas, activeNode }: CanvasDialogsProps): ReactElement {
   const { dialog, scene, writer } = canvas;
-  const node = dialog ? findNode(scene, dialog.elementId) : activeNode;
+  const node = dialog ? findNode(scene, dialog.element?.id) : activeNode;
   const containers = node ? listContainers(scene, node) : [];
   const containerId = node?.parent?.id ?? null;
   const closeDialog = (): void => canvas.setDialog(null);
@@ -56,8 +56,8 @@ export function CanvasDialogs({ canvas, activeNode }: CanvasDialogsProps): React
       />
       <DrawingEditorModal
         isOpen={dialog?.type === 'drawing'}
-        attachmentId={node?.element.content.attachmentId ?? null}
-        onSave={(drawing) => saveDrawing(canvas, node?.element, drawing)}
+        attachmentId={dialog?.element?.content.attachmentId ?? null}
+        onSave={(drawing) => saveDrawing(canvas, dialog?.element, drawing)}
         onClose={closeDialog}
       />
     </>

@@ -64,7 +64,6 @@ export function CanvasSurface({
   return (
     <GestureDetector gesture={gesture}>
       <View
-        testID="canvas"
         collapsable={false}
         // The default action of a tap would take focus from the editor that the tap has just opened.
         onTouchEnd={(event) => event.cancelable && event.preventDefault()}
@@ -83,6 +82,6 @@ export function CanvasSurface({
 }
 
 const styles = StyleSheet.create({
-  surface: { flex: 1, overflow: 'hidden' },
+  surface: { flex: 1 },
   content: { flex: 1, transformOrigin: 'left top' },
 });

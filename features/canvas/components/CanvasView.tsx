@@ -50,7 +50,7 @@ export function CanvasView({ ref, ...props }: BoardViewProps): ReactElement {
   const isDragging = canvas.dragSession !== null;
 
   return (
-    <View ref={viewRef} onLayout={measureView} style={styles.view}>
+    <View ref={viewRef} testID="canvas-view" onLayout={measureView} style={styles.view}>
       <CanvasSurface canvas={canvas} matches={props.matches} />
       {isEmpty && <EmptyCanvas canvas={canvas} />}
       {!isEmpty && !activeNode && !isDragging && <ViewportControls canvas={canvas} />}

@@ -47,7 +47,7 @@ const useStyles = createThemedStyles((colors) => ({
     position: 'absolute',
     top: 0,
     left: 0,
-    zIndex: 1,
+    zIndex: 2,
     overflow: 'hidden',
     pointerEvents: 'none',
     borderRadius: 4,

@@ -115,7 +115,7 @@ export const ElementView = memo(UnmemoizedElementView, dequal);
 
 const useStyles = createThemedStyles((colors) => ({
   element: { position: 'absolute', top: 0, left: 0 },
-  moving: { zIndex: 2 },
+  moving: { zIndex: 1 },
   shadow: { position: 'absolute', inset: 0, boxShadow: Shadow.floating },
   outline: {
     position: 'absolute',

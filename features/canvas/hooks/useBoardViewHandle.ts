@@ -10,7 +10,7 @@ export function useBoardViewHandle(
   canvas: Canvas,
   keyboardOverlap: number,
 ): void {
-  // An element that was just pasted, or whose section is collapsed, is drawn only in a later render.
+  // An element in a collapsed section or branch has a frame only after the render that expands it.
   const awaitedElementIdRef = useRef<string | null>(null);
 
   function showAwaitedElement(): void {

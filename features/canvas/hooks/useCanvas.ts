@@ -22,10 +22,10 @@ export interface DragSession {
   moving: MovingSet;
 }
 
-/** `elementId` is null for a new drawing. */
 export interface CanvasDialog {
   type: 'color' | 'container' | 'drawing';
-  elementId: string | null;
+  /** As it was when the dialog opened, so that another device's edit cannot replace it. Absent for a new drawing. */
+  element?: VisibleElement;
 }
 
 /** The state of one canvas view and the operations on it, which its actions and components share. */

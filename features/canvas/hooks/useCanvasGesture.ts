@@ -42,6 +42,7 @@ export function useCanvasGesture({
 }: CanvasGestureOptions): ComposedGesture {
   const targets = useSharedValue(dragTargets);
   const touchDownPointer = useSharedValue({ x: 0, y: 0 });
+  const pinchCenter = useSharedValue({ x: 0, y: 0 });
   useEffect(() => targets.set(dragTargets), [targets, dragTargets]);
 
   const startDrag = (isHeld: boolean): void => {
@@ -78,7 +79,6 @@ export function useCanvasGesture({
   };
 
   const pan = Gesture.Pan()
-    .withTestId('canvas-pan')
     .minDistance(TOUCH_SLOP)
     .averageTouches(true)
     .onBegin(({ x, y }) => {
@@ -113,16 +113,22 @@ export function useCanvasGesture({
       }
     });
 
-  const pinch = Gesture.Pinch().onChange(({ focalX, focalY, scaleChange, numberOfPointers }) => {
-    'worklet';
-    // The focal point jumps to the remaining finger when the other lifts.
-    if (numberOfPointers < 2) return;
-    switchToPan();
-    const zoomed = zoomViewport(readViewport(viewport), { x: focalX, y: focalY }, scaleChange);
-    viewport.x.set(zoomed.x);
-    viewport.y.set(zoomed.y);
-    viewport.scale.set(zoomed.scale);
-  });
+  const pinch = Gesture.Pinch()
+    .onTouchesMove(({ allTouches: [first, second] }) => {
+      'worklet';
+      // Touches are always relative to the view, which the gesture's own focal point is not.
+      if (first && second)
+        pinchCenter.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
+    })
+    .onChange(({ scaleChange, numberOfPointers }) => {
+      'worklet';
+      if (numberOfPointers < 2) return;
+      switchToPan();
+      const zoomed = zoomViewport(readViewport(viewport), pinchCenter.get(), scaleChange);
+      viewport.x.set(zoomed.x);
+      viewport.y.set(zoomed.y);
+      viewport.scale.set(zoomed.scale);
+    });
 
   const longPress = Gesture.LongPress()
     .minDuration(LONG_PRESS_MS)
@@ -133,7 +139,6 @@ export function useCanvasGesture({
     });
 
   const tap = Gesture.Tap()
-    .withTestId('canvas-tap')
     .maxDistance(TOUCH_SLOP)
     .onEnd(({ x, y }, isCompleted) => {
       'worklet';

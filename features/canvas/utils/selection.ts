@@ -4,6 +4,7 @@ import {
   SECTION_METRICS,
   type Frame,
 } from '@dayleaf/core/board';
+import { listAffectedElements } from '@/features/boards/utils/selection';
 import type { CanvasNode, CanvasScene } from '../canvasTypes';
 import { isMindBranch } from './elementKinds';
 
@@ -32,10 +33,7 @@ export function listDraggedIds(
   elementId: string,
   selectedIds: ReadonlySet<string>,
 ): string[] {
-  if (selectedIds.has(elementId)) return [...selectedIds];
-  const groupId = elements.find((element) => element.id === elementId)?.groupId;
-  if (!groupId) return [elementId];
-  return elements.filter((element) => element.groupId === groupId).map((element) => element.id);
+  return listAffectedElements(elements, selectedIds, elementId).map(({ id }) => id);
 }
 
 export function getMovingSet({ elements, nodes }: CanvasScene, draggedIds: string[]): MovingSet {

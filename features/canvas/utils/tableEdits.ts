@@ -1,9 +1,5 @@
 import type { TableCell } from '@/services/commands/canvasElements';
 
-/** A table is mounted whole, so its size is bounded. */
-export const MAX_ROW_COUNT = 100;
-export const MAX_COLUMN_COUNT = 12;
-
 function insertAt<Value>(values: Value[], index: number, value: Value): Value[] {
   return [...values.slice(0, index), value, ...values.slice(index)];
 }

@@ -82,7 +82,11 @@ export function getTextSlot(node: CanvasNode, cell: TableCell | undefined): Text
       return getLineSlot(frame, HEADER_ICON_WIDTH, 'Collection title', 'bodyStrong');
     case 'mindNode':
       return {
-        frame: insetFrame(frame, MIND_NODE_METRICS.paddingX / 2, MIND_NODE_METRICS.paddingY),
+        frame: insetFrame(
+          frame,
+          MIND_NODE_METRICS.paddingX - Spacing.xxs,
+          MIND_NODE_METRICS.paddingY,
+        ),
         label: 'Topic text',
         variant: isMindBranch(node) ? 'label' : 'bodyStrong',
         maxLength: MAX_TITLE_LENGTH,

@@ -52,8 +52,8 @@ const styles = StyleSheet.create({
   node: {
     flex: 1,
     justifyContent: 'center',
-    // Half of the padding absorbs an estimate of the text's width that falls short.
-    paddingHorizontal: MIND_NODE_METRICS.paddingX / 2,
+    // Part of the padding absorbs an estimate of the text's width that falls short.
+    paddingHorizontal: MIND_NODE_METRICS.paddingX - Spacing.xs,
     borderRadius: Radius.xl,
     borderWidth: 1.5,
   },

@@ -10,6 +10,10 @@ export const TABLE_METRICS = {
   maxColumnWidth: 220,
 } as const;
 
+/** A table is drawn whole, so cells past these limits are not drawn. */
+export const MAX_TABLE_ROW_COUNT = 100;
+export const MAX_TABLE_COLUMN_COUNT = 12;
+
 const NUMERIC_CELL = /^[-+−~]?[$€£¥₩₹]?\s?\d[\d.,\s]*[%$€£¥₩₹]?$/;
 
 export interface TableLayout extends Size {
@@ -42,7 +46,11 @@ function measureColumn(cells: string[]): { contentWidth: number; isNumeric: bool
 /** Sizes columns to their text, then stretches them equally until the table is `minWidth` wide. */
 export function layoutTable(storedRows: string[][] | undefined, minWidth: number): TableLayout {
   const { fontSize, lineHeight, paddingX, paddingY } = TABLE_METRICS;
-  const cellRows = normalizeTableRows(storedRows);
+  const cellRows = normalizeTableRows(
+    storedRows
+      ?.slice(0, MAX_TABLE_ROW_COUNT)
+      .map((cells) => cells.slice(0, MAX_TABLE_COLUMN_COUNT)),
+  );
   const measurements = (cellRows[0] ?? []).map((_, columnIndex) =>
     measureColumn(cellRows.map((cells) => cells[columnIndex] ?? '')),
   );
