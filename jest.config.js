@@ -26,6 +26,9 @@ function createProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/dev/testing/jestSetup.js'],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/$1',
+      // Metro takes this entry's source; in its CommonJS build Babel cannot find the worklets.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
       // Jest 29 misreads the wildcards in this package's exports.
       '^chrono-node/en$': require.resolve('chrono-node/en'),
     },

@@ -37,3 +37,9 @@ for (const { prototype } of [HTMLInputElement, HTMLTextAreaElement]) {
     HTMLElement.prototype.focus.call(this, { preventScroll: true });
   };
 }
+
+// A browser scrolls a view with hidden overflow to reveal a child, which a phone never does.
+document.head.insertAdjacentHTML(
+  'beforeend',
+  '<style>[data-testid=canvas-view] { overflow: clip !important; }</style>',
+);

@@ -4,6 +4,7 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import type { ChangeTopic, Database } from '@/repositories/database';
 import type { PageRequest } from '@/repositories/items';
 import { useAccountSession } from '@/services/session/SessionContext';
@@ -50,7 +51,7 @@ export function usePagedLocalQuery<Row>({
   load(database: Database, page: PageRequest): Promise<Row[]>;
 }): PagedQueryState<Row> {
   const { database } = useAccountSession();
-  const { data, isError, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+  const { data, isError, isFetching, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => load(database, { offset: pageParam, limit: PAGE_SIZE }),
     initialPageParam: 0,
@@ -61,10 +62,13 @@ export function usePagedLocalQuery<Row>({
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
 
-  function loadNextPage(): void {
-    // Cancelling a reload in progress would leave the earlier pages stale.
-    if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
-  }
+  // A reload cancels a page in progress and a list reports its end only once, so the request
+  // stands until the page has arrived.
+  const [reachedRowCount, setReachedRowCount] = useState<number | null>(null);
+  const needsNextPage = hasNextPage && !isFetching && !isError && data?.length === reachedRowCount;
+  useEffect(() => {
+    if (needsNextPage) void fetchNextPage({ cancelRefetch: false });
+  }, [needsNextPage, fetchNextPage]);
 
-  return { data, isError, refetch, loadNextPage };
+  return { data, isError, refetch, loadNextPage: () => setReachedRowCount(data?.length ?? null) };
 }
