@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import { drawStroke, getButton, getDrawingCanvas, getPageText } from '../support/richEditor';
+import {
+  drawStroke,
+  getButton,
+  getDrawingCanvas,
+  getPageText,
+  getToggle,
+} from '../support/richEditor';
 import { createTestSession, pushEntities } from '../support/testApi';
 import { pressAndHold } from '../support/touch';
 
@@ -43,7 +49,10 @@ test('page editor', async ({ openDevice }) => {
   await captureScreen(page, 'pages/themes');
   await getButton(page, 'Done').tap();
 
-  await getButton(page, 'Insert link').tap();
+  await getToggle(page, 'Text style').tap();
+  await captureScreen(page, 'pages/text-style');
+
+  await getButton(page, 'Link').tap();
   await page.getByRole('textbox', { name: 'Address' }).fill('not a link');
   await getButton(page, 'Save link').tap();
   await captureScreen(page, 'pages/link-error');

@@ -5,6 +5,10 @@ export function getButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true });
 }
 
+export function getToggle(page: Page, name: string) {
+  return page.getByRole('switch', { name, exact: true });
+}
+
 export function getPageText(page: Page) {
   return page.getByRole('textbox', { name: 'Page text' });
 }

@@ -29,7 +29,7 @@ export interface PageExport {
 }
 
 /** Once the server is unreachable, the reader tries only local files, so that timeouts don't add up. */
-function createAttachmentReader(
+export function createAttachmentReader(
   context: AttachmentContext,
 ): (attachmentId: string) => Promise<AttachmentContent | null> {
   let isOffline = false;

@@ -7,6 +7,7 @@ import type { DOMImperativeFactory, DOMProps } from 'expo/dom';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement, type Ref } from 'react';
 import type { RichEditorProps } from '@/services/platform/richEditor';
 import { RICH_TEXT_FONTS } from '@/shared/constants/richTextFonts';
+import { FontFamily } from '@/shared/constants/typography';
 import { getCssVariables } from './cssVariables';
 import { DocumentEditor } from './DocumentEditor';
 import './editor.css';
@@ -25,6 +26,17 @@ function resetScrollPosition(): void {
   window.scrollTo(0, 0);
 }
 
+/** Loads only the fonts in use. `useFonts` reads its argument once, so render this with a key. */
+function FontLoader({ textStyle }: Pick<RichEditorProps, 'textStyle'>): null {
+  const usedFamilies = [textStyle.fontFamily, textStyle.boldFontFamily, FontFamily.regular];
+  useFonts(
+    Object.fromEntries(
+      Object.entries(RICH_TEXT_FONTS).filter(([family]) => usedFamilies.includes(family)),
+    ),
+  );
+  return null;
+}
+
 export default function EditorWebView({
   ref,
   label,
@@ -37,7 +49,6 @@ export default function EditorWebView({
   onEvent,
   onHeightChange,
 }: EditorWebViewProps): ReactElement {
-  useFonts(RICH_TEXT_FONTS);
   const rootRef = useRef<HTMLDivElement>(null);
   const [initialDocument, setInitialDocument] = useState<DocumentNode | null>();
   const requestDocument = useEffectEvent(loadDocument);
@@ -65,6 +76,7 @@ export default function EditorWebView({
       className={textStyle.hasPhotoFrames ? 'rich-editor has-photo-frames' : 'rich-editor'}
       style={getCssVariables(textStyle, fontScale, minHeight)}
     >
+      <FontLoader key={textStyle.fontFamily} textStyle={textStyle} />
       <MediaContext value={{ loadMediaUri, onEvent, tone: textStyle.tone }}>
         {initialDocument !== undefined && (
           <DocumentEditor

@@ -27,7 +27,7 @@ function measureBlock(block: EditorNode): BlockMeasurement {
   return measurement;
 }
 
-function findExceededLimit(document: EditorNode): DocumentLimit | null {
+export function findExceededLimit(document: EditorNode): DocumentLimit | null {
   const measurements = document.children.map(measureBlock);
   if (measurements.some(({ isTooDeep }) => isTooDeep)) return 'depth';
   const totalBytes = measurements.reduce(

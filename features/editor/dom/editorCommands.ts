@@ -1,5 +1,6 @@
 import type { ChainedCommands, Editor } from '@tiptap/core';
 import type { EditorCommand, SelectionState, TextFormat } from '@/services/platform/richEditor';
+import { clampWidthRatio } from '../utils/mediaAttributes';
 
 interface FormatDefinition {
   format: TextFormat;
@@ -72,7 +73,11 @@ export function runEditorCommand(editor: Editor, command: EditorCommand): boolea
     case 'setLink':
       return setLink(editor, command.url);
     case 'insertMedia': {
-      const blocks = command.sources.map((attrs) => ({ type: command.mediaType, attrs }));
+      // An upright picture starts no taller than the text is wide.
+      const blocks = command.sources.map((source) => ({
+        type: command.mediaType,
+        attrs: { ...source, widthRatio: clampWidthRatio(source.aspectRatio) },
+      }));
       // The paragraph takes the caret. Without it the last block would be selected, and typing would replace it.
       return editor.commands.insertContentAt(editor.state.selection.to, [
         ...blocks,

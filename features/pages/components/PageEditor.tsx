@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RichBody } from '@/features/editor/components/RichBody';
 import { RichBodyScrollView } from '@/features/editor/components/RichBodyScrollView';
 import type { Page } from '@/shared/api/generated';
@@ -14,8 +15,8 @@ import { PageHeading } from './PageHeading';
 import { PageNotices } from './PageNotices';
 import { Paper } from './Paper';
 
-/** Less than the header, heading and toolbar take, so that an empty body's ruling fills the screen. */
-const RESERVED_HEIGHT = 200;
+/** What the header, heading and toolbar take. An empty body's ruling fills the rest of the screen. */
+const RESERVED_HEIGHT = 202;
 
 /** The paper fills the screen, and the controls on it follow the paper's tone, not the app's. */
 export function PageEditor({
@@ -26,6 +27,7 @@ export function PageEditor({
   storedPage: Page | null;
 }): ReactElement {
   const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const isScreenFocused = useIsFocused();
   const pageEditor = usePageEditor(pageId, storedPage);
   const theme = getPaperTheme(pageEditor.draft.themeId);
@@ -42,7 +44,7 @@ export function PageEditor({
             editor={pageEditor.bodyEditor}
             label="Page text"
             placeholder="Start writing…"
-            minHeight={height - RESERVED_HEIGHT}
+            minHeight={height - insets.top - insets.bottom - RESERVED_HEIGHT}
             textStyle={theme}
           />
         </RichBodyScrollView>

@@ -47,6 +47,7 @@ export function ShelfEntry({
   const date = formatPageDate(page, useToday());
   const excerpt = isRow ? getPageExcerpt(page) : '';
   const isSelected = selectedIds?.has(page.id);
+  const selectionLabel = isSelected ? 'selected' : 'not selected';
 
   function toggleSelection(): void {
     playLightHaptic();
@@ -55,9 +56,7 @@ export function ShelfEntry({
 
   return (
     <Touchable
-      role={selectedIds ? 'checkbox' : 'button'}
-      aria-label={`${title}, ${date}`}
-      aria-checked={isSelected}
+      aria-label={[title, date, ...(selectedIds ? [selectionLabel] : [])].join(', ')}
       style={isRow ? styles.row : { width: thumbnailWidth }}
       onPress={
         selectedIds ? toggleSelection : () => navigation.navigate('PageEditor', { pageId: page.id })
@@ -120,7 +119,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: Radius.pill,
     borderWidth: 1.5,
     borderColor: colors.controlBorder,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.onPrimary,
   },
   rowRing: { left: Spacing.sm },
   tileRing: { right: Spacing.sm },

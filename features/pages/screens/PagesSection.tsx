@@ -75,7 +75,7 @@ export function PagesSection(): ReactElement {
         label={pageCount === undefined ? '' : formatCount(pageCount, 'page')}
         actions={
           <>
-            {pageCount !== 0 && (
+            {Boolean(pageCount) && (
               <ShelfMenu
                 view={view.value}
                 onSelectView={view.setValue}

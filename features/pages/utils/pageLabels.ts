@@ -11,7 +11,7 @@ export function getPageTitle({ title, preview }: ShelfPage): string {
 }
 
 export function getPageExcerpt({ preview }: ShelfPage): string {
-  return truncateText(getPlainText(preview).replace(/\s+/g, ' ').trim());
+  return truncateText(getPlainText(preview).trim().replace(/\n+/g, ' · '));
 }
 
 export function formatPageDate(
