@@ -78,6 +78,12 @@ it('says how many pages of a long PDF it skipped', async () => {
   expect(cards.at(-1)).toMatchObject({ message: 'I read the first 100 pages and skipped 3 more.' });
 });
 
+it('renders pages that share a font when their text layer is too short to trust', async () => {
+  const cards = await readFileCards(PDF, createTextPdf(['Scanned copy'], { pageCount: 2 }));
+
+  expect(cards).toMatchObject([{ item: { type: 'memo', title: 'Scanned copy' } }]);
+});
+
 it('ends an extraction that exceeds its timeout', async () => {
   const attachment = { contentType: PDF, bytes: createTextPdf(BOOKING_LINES) };
 

@@ -1,4 +1,4 @@
-export type CardPermission = 'createItems' | 'editItems' | 'deleteItems';
+type CardPermission = 'createItems' | 'editItems' | 'deleteItems';
 
 /** The fields of a CompanionCard that decide its permission. */
 interface CardActions {

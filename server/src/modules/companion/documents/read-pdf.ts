@@ -12,6 +12,15 @@ type Pdf = Awaited<ReturnType<typeof getDocumentProxy>>;
 // A scanned page can still carry a page number or a scanner's stamp as text.
 const MIN_TEXT_LAYER_LENGTH = 30;
 
+// PDF.js calls this Node 21 method for each font. Without it, a second page with that font never renders.
+if (!('transferToFixedLength' in ArrayBuffer.prototype)) {
+  Object.defineProperty(ArrayBuffer.prototype, 'transferToFixedLength', {
+    value(this: ArrayBuffer, byteLength?: number): ArrayBuffer {
+      return this.slice(0, byteLength);
+    },
+  });
+}
+
 const canvasImport = (): Promise<typeof import('@napi-rs/canvas')> => import('@napi-rs/canvas');
 
 async function readTextLayer(pdf: Pdf, pageNumber: number): Promise<string> {
