@@ -1,9 +1,9 @@
-import { normalizeSearchText } from '@dayleaf/core';
-import { and, desc, sql, type SQL } from 'drizzle-orm';
+import { and, desc, gt, sql, type SQL } from 'drizzle-orm';
 import type { Item, ItemType } from '@/shared/api/generated';
 import type { Database } from './database';
 import { matchItems, type PageRequest } from './items';
 import { items } from './schema/entities';
+import { listSearchTerms } from './search';
 
 export type DrawerItem = Pick<Item, 'id' | 'type' | 'title'>;
 
@@ -13,9 +13,10 @@ interface DrawerQuery {
   searchText: string;
 }
 
-function matchSearchText(searchText: string): SQL | undefined {
-  const words = normalizeSearchText(searchText).split(/\s+/).filter(Boolean);
-  if (words.length === 0) return undefined;
+function matchSearchText(searchText: string): SQL {
+  const words = listSearchTerms(searchText);
+  // Always true. It makes SQLite walk the `items_updated` index in place of sorting every item.
+  if (words.length === 0) return gt(items.updatedAt, '');
   const hasEveryWord = and(...words.map((word) => sql`instr(text, ${word})`));
   return sql`${items.id} in (select entity_id from search_entries where ${hasEveryWord})`;
 }

@@ -50,10 +50,16 @@ function DrawerRow({
   );
 }
 
+interface DrawerItemListProps extends RowCallbacks {
+  sheetId: string;
+  hasTypeChips: boolean;
+}
+
 export function DrawerItemList({
   sheetId,
+  hasTypeChips,
   ...rowCallbacks
-}: RowCallbacks & { sheetId: string }): ReactElement {
+}: DrawerItemListProps): ReactElement {
   const [searchText, setSearchText] = useState('');
   const [selectedType, setSelectedType] = useState<ItemType | null>(null);
   const query = usePagedLocalQuery({
@@ -77,17 +83,19 @@ export function DrawerItemList({
       <View style={styles.search}>
         <SearchField label="Search your items" value={searchText} onChangeText={setSearchText} />
       </View>
-      <ChipRow>
-        {[null, ...DRAWER_TYPES].map((type) => (
-          <Chip
-            key={String(type)}
-            role="radio"
-            label={type ? ITEM_TYPE_APPEARANCE[type].pluralLabel : 'All'}
-            isSelected={type === selectedType}
-            onPress={() => setSelectedType(type)}
-          />
-        ))}
-      </ChipRow>
+      {hasTypeChips && (
+        <ChipRow>
+          {[null, ...DRAWER_TYPES].map((type) => (
+            <Chip
+              key={String(type)}
+              role="radio"
+              label={type ? ITEM_TYPE_APPEARANCE[type].pluralLabel : 'All'}
+              isSelected={type === selectedType}
+              onPress={() => setSelectedType(type)}
+            />
+          ))}
+        </ChipRow>
+      )}
       <FlashList
         data={query.data}
         keyExtractor={(item) => item.id}

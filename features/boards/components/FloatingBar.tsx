@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Radius, Shadow, Spacing } from '@/shared/constants/layout';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
 
@@ -12,12 +12,17 @@ interface FloatingBarProps {
   children: ReactNode;
 }
 
-/** The pill that floats over the bottom of a board. */
+/** The pill that floats over the bottom of a board. Touching it ends a text edit, which saves the text first. */
 export function FloatingBar({ label, isWide, children }: FloatingBarProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.dock, isWide && styles.wideDock]}>
-      <View role="toolbar" aria-label={label} style={[styles.bar, isWide && styles.wideBar]}>
+      <View
+        role="toolbar"
+        aria-label={label}
+        onTouchStart={() => Keyboard.dismiss()}
+        style={[styles.bar, isWide && styles.wideBar]}
+      >
         {children}
       </View>
     </View>

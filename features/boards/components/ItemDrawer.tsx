@@ -2,7 +2,7 @@ import type { Point } from '@dayleaf/core/board';
 import NonModalSheet from '@gorhom/bottom-sheet';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardController } from 'react-native-keyboard-controller';
+import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { DrawerItem } from '@/repositories/drawerItems';
@@ -59,6 +59,8 @@ function DragPreview({
 export function ItemDrawer({ sheetId, onAddItem, onClose }: ItemDrawerProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // On a small phone the keyboard leaves room only for the search field and its results.
+  const isCompact = useKeyboardState((keyboard) => keyboard.isVisible);
   const overlayRef = useRef<View>(null);
   const [origin, setOrigin] = useState({ x: 0, y: 0 });
   const [draggedItem, setDraggedItem] = useState<DrawerItem | null>(null);
@@ -77,7 +79,8 @@ export function ItemDrawer({ sheetId, onAddItem, onClose }: ItemDrawerProps): Re
 
   function handleRelease(windowPoint: Point | null): void {
     setDraggedItem(null);
-    if (!windowPoint || !draggedItem) return;
+    // A release above the board, on the header, cancels the drag.
+    if (!windowPoint || !draggedItem || windowPoint.y < origin.y) return isOverBoard.set(false);
     playLightHaptic();
     onAddItem(draggedItem.id, windowPoint);
     onClose();
@@ -105,7 +108,7 @@ export function ItemDrawer({ sheetId, onAddItem, onClose }: ItemDrawerProps): Re
             onAccessibilityEscape={onClose}
             style={[styles.content, { paddingBottom: insets.bottom }]}
           >
-            <View style={styles.header}>
+            <View style={[styles.header, isCompact && styles.hidden]}>
               <View style={styles.content}>
                 <Text role="heading" variant="heading" maxFontSizeMultiplier={1.3}>
                   Item drawer
@@ -124,6 +127,7 @@ export function ItemDrawer({ sheetId, onAddItem, onClose }: ItemDrawerProps): Re
             <InsideBottomSheetContext value>
               <DrawerItemList
                 sheetId={sheetId}
+                hasTypeChips={!isCompact}
                 drag={drag}
                 onTap={(item) => onAddItem(item.id, null)}
                 onLift={handleLift}
@@ -142,6 +146,7 @@ const useStyles = createThemedStyles((colors) => ({
   overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   sheet: { borderRadius: Radius.sheet, boxShadow: Shadow.floating },
   content: { flex: 1 },
+  hidden: { display: 'none' },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

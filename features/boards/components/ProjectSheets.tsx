@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSheetState } from '@/features/items/hooks/useSheetState';
 import { ProjectMenu } from '@/features/projects/components/ProjectMenu';
-import { updateEntity } from '@/services/commands/entities';
 import { setArchived } from '@/services/commands/projects';
 import { addSheet } from '@/services/commands/sheets';
 import { useCommand } from '@/services/hooks/useCommand';
@@ -13,6 +12,7 @@ import { EmptyState } from '@/shared/components/EmptyState';
 import { OptionSheet } from '@/shared/components/OptionSheet';
 import { TextPromptSheet } from '@/shared/components/TextPromptSheet';
 import { GUTTER, Spacing } from '@/shared/constants/layout';
+import { useSheetMode } from '../hooks/useSheetMode';
 import { ProjectHeader } from './ProjectHeader';
 import { MODE_ICONS, SheetBar } from './SheetBar';
 import { SheetBoard } from './SheetBoard';
@@ -33,21 +33,18 @@ interface ProjectSheetsProps {
 export function ProjectSheets({
   project,
   sheets,
-  selectedSheet: sheet,
+  selectedSheet,
   initialElementId,
   onSelectSheet,
   onLeave,
 }: ProjectSheetsProps): ReactElement {
   const runCommand = useCommand();
+  const { sheet, selectMode } = useSheetMode(selectedSheet);
   const { openSheet: openPanel, getVisibility } = useSheetState<
     'project' | 'sheet' | 'newSheet' | 'archivedSheets' | 'shortcuts'
   >();
   const activeSheets = sheets.filter(({ archivedAt }) => archivedAt === null);
   const archivedSheets = sheets.filter(({ archivedAt }) => archivedAt !== null);
-
-  function selectMode(mode: Sheet['mode']): void {
-    if (sheet) void runCommand((database) => updateEntity(database, 'sheet', sheet.id, { mode }));
-  }
 
   async function createSheet(title: string): Promise<boolean> {
     const id = createId();

@@ -13,13 +13,13 @@ import { useSheetState } from '@/features/items/hooks/useSheetState';
 import { KanbanView } from '@/features/kanban/components/KanbanView';
 import { loadSheetContent, type SheetContent } from '@/repositories/sheetContent';
 import { useLocalQuery } from '@/services/hooks/useLocalQuery';
-import { usePreference } from '@/services/hooks/usePreference';
 import type { Sheet } from '@/shared/api/generated';
 import { QueryView } from '@/shared/components/QueryView';
 import { useBackButton } from '@/shared/hooks/useBackButton';
-import type { BoardEditing, BoardViewHandle, BoardViewport, BoardViewProps } from '../boardView';
+import type { BoardEditing, BoardViewHandle } from '../boardView';
 import { useBoard } from '../hooks/useBoard';
 import { useBoardShortcuts } from '../hooks/useBoardShortcuts';
+import { useSheetViewport, type ViewportProps } from '../hooks/useSheetViewport';
 import { listAffectedElements } from '../utils/selection';
 import { BoardPanels } from './BoardPanels';
 import { BoardToolbar, type BoardPanelName } from './BoardToolbar';
@@ -34,8 +34,7 @@ interface SheetBoardProps {
   onShowShortcuts(): void;
 }
 
-interface LoadedBoardProps
-  extends SheetBoardProps, Pick<BoardViewProps, 'initialViewport' | 'onViewportChange'> {
+interface LoadedBoardProps extends SheetBoardProps, ViewportProps {
   content: SheetContent;
 }
 
@@ -123,11 +122,8 @@ function LoadedBoard({
 
 /** One open sheet with its toolbar. Key it by the sheet, whose selection, filter and sort it holds. */
 export function SheetBoard(props: SheetBoardProps): ReactNode {
-  const { id: sheetId, mode } = props.sheet;
-  const viewports = usePreference<Partial<Record<Sheet['mode'], BoardViewport>>>(
-    `sheetViewports.${sheetId}`,
-    {},
-  );
+  const sheetId = props.sheet.id;
+  const viewportProps = useSheetViewport(props.sheet);
   const query = useLocalQuery({
     queryKey: ['sheetContent', sheetId],
     topics: ['boardElement', 'item'],
@@ -137,16 +133,7 @@ export function SheetBoard(props: SheetBoardProps): ReactNode {
   return (
     <QueryView query={query}>
       {(content) =>
-        viewports.isLoaded && (
-          <LoadedBoard
-            {...props}
-            content={content}
-            initialViewport={viewports.value[mode]}
-            onViewportChange={(viewport) =>
-              viewports.setValue({ ...viewports.value, [mode]: viewport })
-            }
-          />
-        )
+        viewportProps && <LoadedBoard {...props} {...viewportProps} content={content} />
       }
     </QueryView>
   );

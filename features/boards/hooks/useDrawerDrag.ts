@@ -36,8 +36,6 @@ export function createDrawerRowGesture(
     })
     .onEnd((_event, isReleased) => {
       'worklet';
-      const isDropped = isReleased && isOverBoard.get();
-      isOverBoard.set(isDropped);
-      scheduleOnRN(onRelease, isDropped ? pointer.get() : null);
+      scheduleOnRN(onRelease, isReleased && isOverBoard.get() ? pointer.get() : null);
     });
 }

@@ -7,6 +7,7 @@ import { markProjectOpened } from '@/services/commands/projects';
 import { useCommand } from '@/services/hooks/useCommand';
 import { useLocalQuery } from '@/services/hooks/useLocalQuery';
 import { usePreference } from '@/services/hooks/usePreference';
+import type { Sheet } from '@/shared/api/generated';
 import { Screen } from '@/shared/components/Screen';
 import { ProjectSheets } from '../components/ProjectSheets';
 
@@ -15,6 +16,20 @@ type ProjectScreenProps = StaticScreenProps<{
   sheetId?: string;
   elementId?: string;
 }>;
+
+/** An archived sheet shows only when the route asks for it. */
+function findSheetToShow(
+  sheets: Sheet[],
+  requestedId: string | undefined,
+  lastShownId: string | null,
+): Sheet | undefined {
+  const activeSheets = sheets.filter(({ archivedAt }) => archivedAt === null);
+  return (
+    sheets.find(({ id }) => id === requestedId) ??
+    activeSheets.find(({ id }) => id === lastShownId) ??
+    activeSheets[0]
+  );
+}
 
 export function ProjectScreen({ route }: ProjectScreenProps): ReactElement {
   const { projectId, sheetId, elementId } = route.params;
@@ -38,28 +53,28 @@ export function ProjectScreen({ route }: ProjectScreenProps): ReactElement {
     if (openedProjectId) void recordOpening(openedProjectId);
   }, [openedProjectId]);
 
-  function selectSheet(newSheetId: string | undefined): void {
-    navigation.dispatch(CommonActions.setParams({ sheetId: newSheetId, elementId: undefined }));
-    lastSheetId.setValue(newSheetId ?? null);
-  }
+  const sheets = query.data?.sheets ?? [];
+  const selectedSheet = lastSheetId.isLoaded
+    ? findSheetToShow(sheets, sheetId, lastSheetId.value)
+    : undefined;
+  const selectedSheetId = selectedSheet?.id;
+  const saveLastSheetId = useEffectEvent(lastSheetId.setValue);
+  useEffect(() => {
+    if (selectedSheetId) saveLastSheetId(selectedSheetId);
+  }, [selectedSheetId]);
 
   if (!query.data) return <MissingContainer noun="project" query={query} />;
-
-  const { project, sheets } = query.data;
-  const activeSheets = sheets.filter(({ archivedAt }) => archivedAt === null);
-  const selectedSheet =
-    sheets.find(({ id }) => id === sheetId) ??
-    activeSheets.find(({ id }) => id === lastSheetId.value) ??
-    activeSheets[0];
   return (
     <Screen isFullWidth>
       {lastSheetId.isLoaded && (
         <ProjectSheets
-          project={project}
+          project={query.data.project}
           sheets={sheets}
           selectedSheet={selectedSheet}
           initialElementId={elementId}
-          onSelectSheet={selectSheet}
+          onSelectSheet={(id) =>
+            navigation.dispatch(CommonActions.setParams({ sheetId: id, elementId: undefined }))
+          }
           onLeave={navigation.goBack}
         />
       )}

@@ -1,4 +1,5 @@
 import { getElementText, normalizeSearchText } from '@dayleaf/core';
+import { listSearchTerms } from '@/repositories/search';
 import { getCardItem } from '@/repositories/sheetContent';
 import type { BoardViewProps, VisibleElement } from '../boardView';
 
@@ -8,7 +9,7 @@ export function findMatchingIds(
   itemsById: BoardViewProps['itemsById'],
   searchText: string,
 ): string[] {
-  const words = normalizeSearchText(searchText).split(/\s+/).filter(Boolean);
+  const words = listSearchTerms(searchText);
   if (words.length === 0) return [];
 
   function hasEveryWord(element: VisibleElement): boolean {

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { BoardEditing, CardItem } from '@/features/boards/boardView';
 import { CardFace } from '@/features/boards/components/CardFace';
@@ -20,7 +20,7 @@ interface KanbanCardProps {
   dragPhase: DragState['phase'];
 }
 
-export const KanbanCard = memo(function KanbanCard({
+export function KanbanCard({
   cardId,
   item,
   isGrouped,
@@ -47,6 +47,7 @@ export const KanbanCard = memo(function KanbanCard({
       role={isSelecting ? 'checkbox' : 'button'}
       aria-label={item.title}
       aria-checked={isSelecting ? isSelected : undefined}
+      accessibilityHint={isGrouped ? 'In a group' : undefined}
       accessibilityActions={MENU_ACTIONS}
       onAccessibilityAction={() => openElementMenu(cardId)}
       onPress={handlePress}
@@ -63,7 +64,7 @@ export const KanbanCard = memo(function KanbanCard({
       )}
     </Touchable>
   );
-});
+}
 
 const useStyles = createThemedStyles((colors) => ({
   selectable: { paddingRight: 40 },

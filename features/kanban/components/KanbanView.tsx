@@ -181,7 +181,10 @@ export function KanbanView({ ref, ...props }: BoardViewProps): ReactElement {
             label="Name"
             placeholder="Waiting"
             submitLabel="Add"
-            onSubmit={(name) => editing.runEdit((database) => addColumn(database, sheet.id, name))}
+            onSubmit={(name) => {
+              revealColumn(columns.length - 1);
+              return editing.runEdit((database) => addColumn(database, sheet.id, name));
+            }}
           />
         </>
       )}

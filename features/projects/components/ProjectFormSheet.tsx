@@ -129,6 +129,6 @@ const styles = StyleSheet.create({
     maxWidth: 420,
     marginHorizontal: -Spacing.md,
   },
-  swatchTarget: { width: MIN_TOUCH_TARGET, height: MIN_TOUCH_TARGET, padding: 5 },
+  swatchTarget: { width: MIN_TOUCH_TARGET, height: MIN_TOUCH_TARGET, padding: 6 },
   swatch: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: Radius.pill },
 });
