@@ -4,6 +4,13 @@ import Constants from 'expo-constants';
 import { createNativeCrashReporter } from '../crashReporter';
 
 jest.mock('expo-constants', () => ({ expoConfig: { version: '1.0.0' } }));
+// At import, the SDK starts an interval that would keep Jest alive.
+jest.mock('@sentry/react-native', () => {
+  jest.useFakeTimers();
+  const sdk = jest.requireActual('@sentry/react-native');
+  jest.useRealTimers();
+  return sdk;
+});
 
 const ITEM_TITLE = 'Biopsy';
 const fetchMock = jest.fn();
