@@ -22,7 +22,7 @@ export interface DragSession {
   moving: MovingSet;
 }
 
-export interface CanvasDialog {
+interface CanvasDialog {
   type: 'color' | 'container' | 'drawing';
   /** As it was when the dialog opened, so that another device's edit cannot replace it. Absent for a new drawing. */
   element?: VisibleElement;

@@ -16,7 +16,7 @@ const ZOOMED_OUT_SCALE = 0.7;
 
 export type SharedViewport = Record<keyof Viewport, SharedValue<number>>;
 
-export interface MountedArea {
+interface MountedArea {
   region: Frame;
   isZoomedOut: boolean;
 }

@@ -6,7 +6,7 @@ import type { MovingSet } from './selection';
 const INSERTION_LINE_HEIGHT = 4;
 const MIND_NODE_DROP_MARGIN = 6;
 
-export interface DropZone {
+interface DropZone {
   /** Where the finger has to be. */
   frame: Frame;
   /** What lights up while it is there. */

@@ -5,7 +5,7 @@ import type { ElementKind } from '@/shared/api/generated';
 import type { CanvasNode } from '../canvasTypes';
 
 /** A null `h` means that the height follows the content, so only the width can be resized. */
-export interface MinSize {
+interface MinSize {
   w: number;
   h: number | null;
 }

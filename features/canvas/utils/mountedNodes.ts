@@ -6,7 +6,7 @@ const MAX_ZOOMED_OUT_NODE_COUNT = 150;
 /** Bounds the cost of a pile of elements, of which only those in front can be seen. */
 const MAX_MOUNTED_NODE_COUNT = 400;
 
-export interface MountedNodes {
+interface MountedNodes {
   nodes: CanvasNode[];
   showsPlaceholders: boolean;
 }

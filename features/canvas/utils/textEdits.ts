@@ -23,7 +23,7 @@ const MAX_CELL_LENGTH = 1000;
 export const HEADER_ICON_WIDTH = 36;
 
 /** Where and how an element's text is edited in place. */
-export interface TextSlot {
+interface TextSlot {
   frame: Frame;
   label: string;
   variant: TextVariant;

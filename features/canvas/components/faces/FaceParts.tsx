@@ -10,7 +10,7 @@ import { getElementColors, type ElementColors } from '../../utils/elementColors'
 import { getElementTitle } from '../../utils/elementKinds';
 import type { TapTarget } from '../../utils/hitTesting';
 
-export interface FaceState {
+interface FaceState {
   node: CanvasNode;
   item: CardItem | undefined;
   isEditable: boolean;
