@@ -78,3 +78,27 @@ test('a linked item opens above the editor, which keeps its unsaved text', async
   await expect(page).toHaveURL(new RegExp(todoId));
   await expect(titleInput).toHaveValue('Pack the small bag');
 });
+
+test('a long list pages to its last row while an edit is syncing', async ({ openDevice }) => {
+  const session = await createTestSession();
+  const titles = Array.from({ length: 160 }, (_, index) => `Task ${1000 + index}`);
+  await pushEntities(
+    session,
+    'item',
+    titles.map((title, index) => ({
+      type: 'todo',
+      title,
+      dueAt: new Date(Date.UTC(2099, 0, 1 + index)).toISOString(),
+    })),
+  );
+  const page = await openDevice(session, { path: '/plan/todos' });
+  await page.getByRole('checkbox', { name: titles[0] }).tap();
+  await getButton(page, 'Undo').waitFor();
+
+  await page.mouse.move(200, 400);
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(getItemRow(page, titles.at(-1)!)).toBeVisible({ timeout: 200 });
+  }).toPass({ intervals: [100], timeout: 40_000 });
+});

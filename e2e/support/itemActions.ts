@@ -12,6 +12,8 @@ export function getItemRow(page: Page, title: string) {
 /** Opens the quick capture sheet and types `text`. */
 export async function typeQuickCapture(page: Page, text: string) {
   await getButton(page, 'Quick add').tap();
+  // Filling a sheet that is still off screen makes the browser scroll its container.
+  await expect(getButton(page, 'More details')).toBeInViewport({ ratio: 0.9 });
   await page.getByRole('textbox', { name: 'What do you want to add?' }).fill(text);
 }
 

@@ -86,10 +86,10 @@ export function CaptureForm({ initialDraft, defaults }: CaptureFormProps): React
 }
 
 const styles = StyleSheet.create({
-  form: { gap: Spacing.sm, paddingHorizontal: GUTTER, paddingTop: Spacing.sm },
-  input: { minHeight: 48, maxHeight: 120 },
+  form: { gap: Spacing.xs, paddingHorizontal: GUTTER },
+  input: { maxHeight: 140, paddingVertical: 10 },
   // Holds its line while empty, so that the sheet keeps its height during typing.
   hint: { minHeight: Spacing.xl },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: Spacing.sm, paddingTop: Spacing.xs },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: Spacing.sm, paddingTop: Spacing.sm },
   addButton: { flexGrow: 1 },
 });

@@ -53,6 +53,7 @@ export function ItemList({
       keyExtractor={({ item }) => item.id}
       renderItem={renderEntry}
       onEndReached={query.loadNextPage}
+      onEndReachedThreshold={1.5}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header}

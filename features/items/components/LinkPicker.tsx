@@ -109,6 +109,7 @@ export function LinkPicker({
         )}
         renderScrollComponent={renderScrollComponent}
         onEndReached={query.loadNextPage}
+        onEndReachedThreshold={1.5}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: insets.bottom + Spacing.lg }}

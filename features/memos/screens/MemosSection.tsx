@@ -60,6 +60,7 @@ export function MemosSection(): ReactElement {
         keyExtractor={({ item }) => item.id}
         renderItem={({ item: entry }) => <MemoCard entry={entry} />}
         onEndReached={query.loadNextPage}
+        onEndReachedThreshold={1.5}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
         ListEmptyComponent={
