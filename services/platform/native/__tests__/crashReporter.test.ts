@@ -4,12 +4,11 @@ import Constants from 'expo-constants';
 import { createNativeCrashReporter } from '../crashReporter';
 
 jest.mock('expo-constants', () => ({ expoConfig: { version: '1.0.0' } }));
-// At import, the SDK starts an interval that would keep Jest alive.
+// At import and in init, the SDK starts intervals that would keep Jest alive.
 jest.mock('@sentry/react-native', () => {
-  jest.useFakeTimers();
-  const sdk = jest.requireActual('@sentry/react-native');
-  jest.useRealTimers();
-  return sdk;
+  // Its Promise polyfill, which Jest itself then awaits, runs on setImmediate.
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'setTimeout', 'nextTick'] });
+  return jest.requireActual('@sentry/react-native');
 });
 
 const ITEM_TITLE = 'Biopsy';
