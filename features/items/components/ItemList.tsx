@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@dayleaf/core';
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ScrollViewProps } from 'react-native';
 import type { ItemSortOrder } from '@/repositories/itemPages';
 import type { ItemListEntry } from '@/repositories/items';
 import { QueryView, type QueryState } from '@/shared/components/QueryView';
@@ -11,7 +11,10 @@ import { useToday } from '@/shared/hooks/useToday';
 import { getGroupLabel } from '../utils/groupLabels';
 import { ItemRow } from './ItemRow';
 
-interface ItemListProps {
+interface ItemListProps extends Pick<
+  ScrollViewProps,
+  'onScroll' | 'contentContainerStyle' | 'keyboardDismissMode'
+> {
   query: QueryState<ItemListEntry[]> & { loadNextPage?(): void };
   emptyState: ReactElement;
   /** The day that the list is about. Rows due on it show only their time. */
@@ -29,6 +32,7 @@ export function ItemList({
   sortOrder,
   header,
   footer,
+  ...scrollProps
 }: ItemListProps): ReactElement {
   const { today, timeZone } = useToday();
 
@@ -60,6 +64,7 @@ export function ItemList({
       ListEmptyComponent={<QueryView query={query}>{() => emptyState}</QueryView>}
       ListFooterComponent={footer}
       contentContainerStyle={styles.content}
+      {...scrollProps}
     />
   );
 }
