@@ -4,11 +4,11 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 import type { ChangeTopic, Database } from '@/repositories/database';
 import type { PageRequest } from '@/repositories/items';
 import { useAccountSession } from '@/services/session/SessionContext';
 import type { QueryState } from '@/shared/components/QueryView';
+import { useNextPageRequest } from './useNextPageRequest';
 
 const PAGE_SIZE = 50;
 
@@ -51,7 +51,7 @@ export function usePagedLocalQuery<Row>({
   load(database: Database, page: PageRequest): Promise<Row[]>;
 }): PagedQueryState<Row> {
   const { database } = useAccountSession();
-  const { data, isError, isFetching, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+  const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => load(database, { offset: pageParam, limit: PAGE_SIZE }),
     initialPageParam: 0,
@@ -61,14 +61,7 @@ export function usePagedLocalQuery<Row>({
     meta: { topics },
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
-
-  // A reload cancels a page in progress and a list reports its end only once, so the request
-  // stands until the page has arrived.
-  const [reachedRowCount, setReachedRowCount] = useState<number | null>(null);
-  const needsNextPage = hasNextPage && !isFetching && !isError && data?.length === reachedRowCount;
-  useEffect(() => {
-    if (needsNextPage) void fetchNextPage({ cancelRefetch: false });
-  }, [needsNextPage, fetchNextPage]);
-
-  return { data, isError, refetch, loadNextPage: () => setReachedRowCount(data?.length ?? null) };
+  const { data, isError, refetch } = query;
+  const loadNextPage = useNextPageRequest(query, data?.length);
+  return { data, isError, refetch, loadNextPage };
 }

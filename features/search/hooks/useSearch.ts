@@ -5,6 +5,7 @@ import {
   type SearchFilters,
   type SearchPage,
 } from '@/repositories/search';
+import { useNextPageRequest } from '@/services/hooks/useNextPageRequest';
 import { useAccountSession } from '@/services/session/SessionContext';
 import type { QueryState } from '@/shared/components/QueryView';
 
@@ -13,7 +14,7 @@ export function useSearch(
   filters: SearchFilters,
 ): QueryState<SearchPage> & { loadNextPage(): void } {
   const { database } = useAccountSession();
-  const { data, isError, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+  const query = useInfiniteQuery({
     queryKey: ['search', filters],
     queryFn: ({ pageParam }) =>
       searchItems(database, filters, { offset: pageParam, limit: SEARCH_PAGE_SIZE }),
@@ -29,10 +30,7 @@ export function useSearch(
     // Every keystroke is a new query, and none is worth keeping.
     gcTime: 0,
   });
-  return {
-    data,
-    isError,
-    refetch,
-    loadNextPage: () => hasNextPage && fetchNextPage({ cancelRefetch: false }),
-  };
+  const { data, isError, refetch } = query;
+  const loadNextPage = useNextPageRequest(query, data?.results.length);
+  return { data, isError, refetch, loadNextPage };
 }
