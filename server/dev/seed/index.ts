@@ -3,6 +3,7 @@ import { attachments } from '../../src/db/tables/attachments';
 import { applyServerChanges } from '../../src/modules/sync/server-changes';
 import { runSyncTransaction } from '../../src/modules/sync/sync-transaction';
 import { seedCanvas } from './canvas';
+import { seedConversation, seedRetrospectives } from './companion';
 import { seedDayCloses } from './day-closes';
 import { seedEvents } from './events';
 import { seedMemos } from './memos';
@@ -23,6 +24,7 @@ const SEED_STEPS: ((seed: SeedBuilder) => void | Promise<void>)[] = [
   seedPages,
   seedEvents,
   seedRecords,
+  seedConversation,
 ];
 
 /** Fills the account `ownerId` with a few months of demo content. */
@@ -43,4 +45,5 @@ export async function seedDemoContent(
     }
     await applyServerChanges(transaction, ownerId, seed.changes);
   });
+  await seedRetrospectives(context, seed, ownerId, timeZone);
 }
