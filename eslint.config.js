@@ -5,7 +5,7 @@ const globals = require('globals');
 /** Each layer may import only the layers after it. */
 const LAYERS = ['app', 'features', 'services', 'repositories', 'shared'];
 const PRODUCTION_FILES = ['index.ts', `{${LAYERS.join(',')},modules}/**/*.{ts,tsx}`];
-const TEST_FILES = ['**/__tests__/**', 'dev/testing/**', 'e2e/**'];
+const TEST_FILES = ['**/__tests__/**', 'dev/testing/**', 'e2e/**', 'bench/screens/**'];
 
 const layerZones = LAYERS.slice(1).map((layer, index) => ({
   target: `./${layer}`,

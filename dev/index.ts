@@ -1,4 +1,5 @@
 // The browser preview: the real app, with stand-ins for what only a phone has.
+import './standIns/canvasTapFocus';
 import './standIns/longPressDrag';
 import './standIns/reactNativeApis';
 import { registerRootComponent } from 'expo';
