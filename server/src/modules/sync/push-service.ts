@@ -73,13 +73,15 @@ export async function pushMutations(
     const outcomes = await applyMutations(transaction, ownerId, resolvedMutations);
 
     const changedEntities = [...outcomes.values()].flatMap((outcome) => outcome.nextEntity ?? []);
-    await purgeDependentEntities(transaction, ownerId, changedEntities);
+    const orphanIds = await purgeDependentEntities(transaction, ownerId, changedEntities);
     await deleteUnreferencedAttachments(transaction.executor, ownerId, attachmentIds);
     await revokeSharingOfRemovedProjects(context, transaction, ownerId, changedEntities);
 
     const newResults = resolvedMutations.flatMap((mutation): MutationResult[] => {
       const outcome = outcomes.get(mutation);
-      return outcome ? [{ id: mutation.id, status: outcome.status, message: outcome.message }] : [];
+      if (!outcome) return [];
+      const status = orphanIds.has(mutation.entityId) ? 'purged' : outcome.status;
+      return [{ id: mutation.id, status, message: outcome.message }];
     });
     await saveProcessedResults(
       transaction.executor,

@@ -8,6 +8,8 @@ import { accounts } from '../../db/tables/accounts';
 export interface SyncTransaction {
   executor: Executor;
   revisionsByAccountId: Map<string, number>;
+  /** Defers `callback` until the writes are visible to other requests. A rollback discards it. */
+  runAfterCommit(callback: () => void): void;
 }
 
 /**
@@ -21,6 +23,7 @@ export async function runSyncTransaction<Result>(
   operation: (transaction: SyncTransaction) => Promise<Result>,
 ): Promise<Result> {
   const changedRevisions = new Map<string, number>();
+  const commitCallbacks: (() => void)[] = [];
   const result = await context.database.transaction(async (executor) => {
     // Locking in id order prevents a deadlock between two transactions on the same accounts.
     const lockedAccounts = await executor
@@ -33,7 +36,11 @@ export async function runSyncTransaction<Result>(
       throw httpErrors.notFound('The account no longer exists');
 
     const revisionsByAccountId = new Map(lockedAccounts.map(({ id, revision }) => [id, revision]));
-    const operationResult = await operation({ executor, revisionsByAccountId });
+    const operationResult = await operation({
+      executor,
+      revisionsByAccountId,
+      runAfterCommit: (callback) => commitCallbacks.push(callback),
+    });
 
     for (const account of lockedAccounts) {
       const revision = revisionsByAccountId.get(account.id) ?? account.revision;
@@ -46,5 +53,6 @@ export async function runSyncTransaction<Result>(
 
   for (const [accountId, revision] of changedRevisions)
     context.events.emitRevision(accountId, revision);
+  for (const callback of commitCallbacks) callback();
   return result;
 }

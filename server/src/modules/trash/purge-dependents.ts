@@ -65,12 +65,16 @@ export async function purgeWithDependents(
   await purgeBatches(transaction, ownerId, [...roots, ...dependents], options);
 }
 
-/** Handles rows that a stale device wrote into a purged parent, where nobody could ever see them. */
+/**
+ * Handles rows that a stale device wrote into a purged parent, where nobody could ever see them.
+ * Returns the ids of those that cannot move to the root, and so are purged.
+ */
 async function resolveOrphans(
   transaction: SyncTransaction,
   ownerId: string,
   entities: StoredEntity[],
-): Promise<void> {
+): Promise<Set<string>> {
+  const purgedIds = new Set<string>();
   for (const relation of ENTITY_RELATIONS) {
     const entityType = relation.childType;
     const childIds = selectIdsOfType(
@@ -88,21 +92,23 @@ async function resolveOrphans(
       await purgeWithDependents(transaction, ownerId, [{ entityType, entityIds }], {
         recoversText: true,
       });
+      for (const entityId of entityIds) purgedIds.add(entityId);
     }
   }
+  return purgedIds;
 }
 
-/** Completes the purges among the `changedEntities` of a push. */
+/** Completes the purges among the `changedEntities` of a push, and returns the ids of purged orphans. */
 export async function purgeDependentEntities(
   transaction: SyncTransaction,
   ownerId: string,
   changedEntities: StoredEntity[],
-): Promise<void> {
+): Promise<Set<string>> {
   const purgedEntities = changedEntities.filter((entity) => entity.fields === null);
   const roots = ENTITY_TYPES.map((entityType) => ({
     entityType,
     entityIds: selectIdsOfType(purgedEntities, entityType),
   }));
   await purgeBatches(transaction, ownerId, await listDependents(transaction, ownerId, roots));
-  await resolveOrphans(transaction, ownerId, changedEntities);
+  return resolveOrphans(transaction, ownerId, changedEntities);
 }
