@@ -1,5 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
-import { withEntitlementsPlist } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  withAndroidManifest,
+  withEntitlementsPlist,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
 import type { Widget as AndroidWidget } from 'react-native-android-widget';
 import { version } from './package.json';
 
@@ -217,8 +222,27 @@ const config: ExpoConfig = {
   ],
 };
 
-// expo-widgets always adds the push entitlement, and Dayleaf receives no push notifications.
-export default withEntitlementsPlist(config, (entitlementsConfig) => {
-  delete entitlementsConfig.modResults['aps-environment'];
-  return entitlementsConfig;
-});
+/** expo-widgets always adds the push entitlement, and Dayleaf receives no push notifications. */
+const withoutPushEntitlement: ConfigPlugin = (appConfig) =>
+  withEntitlementsPlist(appConfig, (entitlementsConfig) => {
+    delete entitlementsConfig.modResults['aps-environment'];
+    return entitlementsConfig;
+  });
+
+/** react-native-android-widget lets every app read the widgets' pictures. The app grants them to the launcher alone. */
+const withPrivateWidgetImages: ConfigPlugin = (appConfig) =>
+  withAndroidManifest(appConfig, (manifestConfig) => {
+    const attributes = {
+      'android:name': 'com.reactnativeandroidwidget.RNWidgetImageProvider',
+      'android:authorities': `${APP_ID}.rnwidget.imageprovider`,
+      'android:exported': 'false',
+      'android:grantUriPermissions': 'true',
+      'tools:replace': 'android:exported',
+    };
+    // No other plugin declares a provider in the app's own manifest.
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
+    Object.assign(application, { provider: [{ $: attributes }] });
+    return manifestConfig;
+  });
+
+export default withPrivateWidgetImages(withoutPushEntitlement(config));

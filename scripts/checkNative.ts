@@ -94,6 +94,13 @@ describe('Android', () => {
       assertFileIncludes(MANIFEST_PATH, `<receiver android:name=".widget.${widgetName}"`);
     });
 
+  it("does not export the provider of the widgets' pictures", () => {
+    assert.deepEqual(
+      listMatches(MANIFEST_PATH, /RNWidgetImageProvider"[^>]*android:exported="(\w+)"/g),
+      ['false'],
+    );
+  });
+
   it("resolves Notifee's Maven repository from the app module", () => {
     const [repositoryPath = ''] = listMatches(
       'android/gradle.properties',

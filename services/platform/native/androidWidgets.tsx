@@ -39,6 +39,7 @@ export function createAndroidWidgetPublisher(): WidgetPublisher {
     publishTimeline: async ([entry, nextEntry]) => {
       if (!entry || !nextEntry) throw new RangeError('entries must hold today and tomorrow');
       currentEntry = entry;
+      await androidAlarmClock.grantWidgetImagesToLauncher();
       for (const widgetName of WIDGET_NAMES)
         await requestWidgetUpdate({ widgetName, renderWidget: (info) => renderEntry(entry, info) });
       await androidAlarmClock.scheduleClockTask(nextEntry.startsAtMs);
@@ -46,6 +47,7 @@ export function createAndroidWidgetPublisher(): WidgetPublisher {
     setRefreshListener: (listener) =>
       registerWidgetTaskHandler(async ({ widgetInfo, renderWidget }) => {
         await listener();
+        await androidAlarmClock.grantWidgetImagesToLauncher();
         if (currentEntry) renderWidget(renderEntry(currentEntry, widgetInfo));
       }),
   };

@@ -17,7 +17,9 @@ import {
 import { Colors } from '@/shared/constants/colors';
 import { createNativeWidgetPublisher } from '../widgets';
 
-jest.mock('@/modules/alarm-clock', () => ({ androidAlarmClock: { scheduleClockTask: jest.fn() } }));
+jest.mock('@/modules/alarm-clock', () => ({
+  androidAlarmClock: { scheduleClockTask: jest.fn(), grantWidgetImagesToLauncher: jest.fn() },
+}));
 jest.mock('expo-widgets', () => ({
   createWidget: jest.fn((name, layoutSource) => ({
     name,
