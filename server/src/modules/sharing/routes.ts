@@ -1,3 +1,12 @@
 import type { RoutesPlugin } from '../../context';
+import { assetRoutes } from './page/asset-routes';
+import { registerTemplates } from './page/send-page';
+import { publicationRoutes } from './publication-routes';
+import { transferRoutes } from './transfer-routes';
+import { viewerRoutes } from './viewer-routes';
 
-export const sharingRoutes: RoutesPlugin = async () => {};
+export const sharingRoutes: RoutesPlugin = async (app, { context }) => {
+  await registerTemplates(app);
+  for (const routes of [publicationRoutes, viewerRoutes, assetRoutes, transferRoutes])
+    await app.register(routes, { context });
+};

@@ -1,0 +1,2 @@
+export * from './public-board';
+export * from './transfer-plan';
