@@ -5,7 +5,7 @@ import { listSheetElements, loadSheetContent } from '@/repositories/sheetContent
 import type { BoardElement } from '@/shared/api/generated';
 import { selectWithContents, type BoardSelection } from './boardSelection';
 import { addElements, assertSheetHasRoom, type NewElement } from './cards';
-import { updateEntity } from './entities';
+import { updateEntities } from './entities';
 import { duplicateItem } from './items';
 
 const STACK_GAP = 12;
@@ -94,11 +94,11 @@ export function moveSelectionToSheet(
   return database.runTransaction(async (transaction) => {
     const elements = await extractSelection(transaction, selection);
     await assertSheetHasRoom(transaction, sheetId, elements.length);
-    for (const { id, x, y, order, parentId } of await arrangeOnSheet(
-      transaction,
-      sheetId,
-      elements,
-    ))
-      await updateEntity(transaction, 'boardElement', id, { sheetId, x, y, order, parentId });
+    const arrangedElements = await arrangeOnSheet(transaction, sheetId, elements);
+    const updates = arrangedElements.map(({ id, x, y, order, parentId }) => ({
+      entityId: id,
+      fields: { sheetId, x, y, order, parentId },
+    }));
+    await updateEntities(transaction, 'boardElement', updates);
   });
 }

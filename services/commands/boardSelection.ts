@@ -4,9 +4,8 @@ import { listDescendantIds, type Point } from '@dayleaf/core/board';
 import type { Database } from '@/repositories/database';
 import { loadSheetContent } from '@/repositories/sheetContent';
 import type { BoardElement } from '@/shared/api/generated';
-import { deleteEntity, updateEntity } from './entities';
+import { deleteEntities, updateEntities } from './entities';
 import { setItemArchived } from './items';
-import { setArchived } from './projects';
 
 export interface BoardSelection {
   sheetId: string;
@@ -19,23 +18,20 @@ export function selectWithContents(elements: BoardElement[], elementIds: string[
   return elements.filter((element) => includedIds.has(element.id));
 }
 
-function updateWithContents(
+async function loadWithContents(
   database: Database,
   { sheetId, elementIds }: BoardSelection,
-  updateElement: (transaction: Database, element: BoardElement) => Promise<unknown>,
-): Promise<void> {
-  return database.runTransaction(async (transaction) => {
-    const { elementsById } = await loadSheetContent(transaction, sheetId);
-    for (const element of selectWithContents(Object.values(elementsById), elementIds))
-      await updateElement(transaction, element);
-  });
+): Promise<BoardElement[]> {
+  const { elementsById } = await loadSheetContent(database, sheetId);
+  return selectWithContents(Object.values(elementsById), elementIds);
 }
 
 /** The items of deleted cards stay in the notebook. */
 export function deleteSelection(database: Database, selection: BoardSelection): Promise<void> {
-  return updateWithContents(database, selection, (transaction, { id }) =>
-    deleteEntity(transaction, 'boardElement', id),
-  );
+  return database.runTransaction(async (transaction) => {
+    const elementIds = (await loadWithContents(transaction, selection)).map(({ id }) => id);
+    await deleteEntities(transaction, 'boardElement', elementIds);
+  });
 }
 
 export function translateSelection(
@@ -43,9 +39,13 @@ export function translateSelection(
   selection: BoardSelection,
   offset: Point,
 ): Promise<void> {
-  return updateWithContents(database, selection, (transaction, { id, x, y }) =>
-    updateEntity(transaction, 'boardElement', id, { x: x + offset.x, y: y + offset.y }),
-  );
+  return database.runTransaction(async (transaction) => {
+    const updates = (await loadWithContents(transaction, selection)).map(({ id, x, y }) => ({
+      entityId: id,
+      fields: { x: x + offset.x, y: y + offset.y },
+    }));
+    await updateEntities(transaction, 'boardElement', updates);
+  });
 }
 
 /** Archiving hides a card on its sheet only. Unarchiving also unarchives its item, or the card would stay hidden. */
@@ -54,20 +54,23 @@ export function setSelectionArchived(
   selection: BoardSelection,
   isArchived: boolean,
 ): Promise<void> {
-  return updateWithContents(database, selection, async (transaction, { id, itemId }) => {
-    await setArchived(transaction, 'boardElement', id, isArchived);
-    if (!isArchived && itemId !== null) await setItemArchived(transaction, itemId, false);
+  const fields = { archivedAt: isArchived ? new Date().toISOString() : null };
+  return database.runTransaction(async (transaction) => {
+    const elements = await loadWithContents(transaction, selection);
+    const updates = elements.map(({ id }) => ({ entityId: id, fields }));
+    await updateEntities(transaction, 'boardElement', updates);
+    if (isArchived) return;
+    for (const { itemId } of elements)
+      if (itemId !== null) await setItemArchived(transaction, itemId, false);
   });
 }
 
-export function setSelectionGrouped(
+export async function setSelectionGrouped(
   database: Database,
   { elementIds }: BoardSelection,
   isGrouped: boolean,
 ): Promise<void> {
-  const groupId = isGrouped ? createId() : null;
-  return database.runTransaction(async (transaction) => {
-    for (const elementId of elementIds)
-      await updateEntity(transaction, 'boardElement', elementId, { groupId });
-  });
+  const fields = { groupId: isGrouped ? createId() : null };
+  const updates = elementIds.map((entityId) => ({ entityId, fields }));
+  await updateEntities(database, 'boardElement', updates);
 }

@@ -1,7 +1,7 @@
 import { normalizeTableRows, type Size } from '@dayleaf/core/board';
 import type { Database } from '@/repositories/database';
 import type { BoardElement, ElementContent } from '@/shared/api/generated';
-import { getEntity, updateEntity } from './entities';
+import { getEntity, updateEntities, updateEntity } from './entities';
 
 /** New values for one element. `content` holds only the keys that change. */
 export type ElementChange = Pick<BoardElement, 'id'> &
@@ -50,15 +50,21 @@ export function setContentText(
   return { ...content, rows: normalizeTableRows(rows) };
 }
 
+/** Several of `changes` may name one element, and then apply in order. */
 export function updateElements(database: Database, changes: ElementChange[]): Promise<void> {
   return database.runTransaction(async (transaction) => {
-    for (const { id, ...fields } of changes) {
-      if (fields.content) {
-        const { content } = await getEntity(transaction, 'boardElement', id);
-        fields.content = { ...content, ...fields.content };
+    const fieldsById = new Map<string, Omit<ElementChange, 'id'>>();
+    for (const { id, content, ...otherFields } of changes) {
+      const fields = { ...fieldsById.get(id), ...otherFields };
+      if (content) {
+        const baseContent =
+          fields.content ?? (await getEntity(transaction, 'boardElement', id)).content;
+        fields.content = { ...baseContent, ...content };
       }
-      await updateEntity(transaction, 'boardElement', id, fields);
+      fieldsById.set(id, fields);
     }
+    const updates = Array.from(fieldsById, ([entityId, fields]) => ({ entityId, fields }));
+    await updateEntities(transaction, 'boardElement', updates);
   });
 }
 

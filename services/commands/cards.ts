@@ -10,17 +10,18 @@ import { findFreePosition } from '@dayleaf/core/board';
 import type { Database } from '@/repositories/database';
 import {
   countSheetElements,
-  getCardItem,
+  listCardPlacements,
   listSheetElements,
-  loadSheetContent,
+  type CardPlacement,
 } from '@/repositories/sheetContent';
 import type { BoardElement, SheetColumn } from '@/shared/api/generated';
 import { UserFacingError } from '@/shared/utils/UserFacingError';
-import { createEntities, createEntity, getEntity, updateEntity, type NewEntity } from './entities';
+import { updateElements } from './canvasElements';
+import { createEntities, createEntity, getEntity, type NewEntity } from './entities';
 import { completeItem, createItem, reopenItem, updateItem } from './items';
 import { getInsertionOrders } from './manualOrder';
 
-const CARD_SIZE = { w: 180, h: 84 };
+export const CARD_SIZE = { w: 180, h: 84 };
 
 export type NewElement = Omit<NewEntity<'boardElement'>, 'sheetId'>;
 type NewCard = Omit<NewEntity<'boardElement'>, 'kind' | 'itemId'>;
@@ -66,6 +67,8 @@ export function addCard(
   return database.runTransaction(async (transaction) => {
     await assertSheetHasRoom(transaction, card.sheetId, 1);
     const elements = await listSheetElements(transaction, card.sheetId);
+    if (elements.some(({ itemId }) => itemId === card.itemId))
+      throw new UserFacingError('That is already on this sheet.');
     const { w = CARD_SIZE.w, h = CARD_SIZE.h } = card;
     return createEntity(transaction, 'boardElement', {
       order: getOrderBetween(elements.at(-1)?.order, undefined),
@@ -97,14 +100,11 @@ export async function listColumnCards(
   database: Database,
   sheetId: string,
   columnId: string,
-): Promise<BoardElement[]> {
+): Promise<CardPlacement[]> {
   const columns = await getSortedColumns(database, sheetId);
   const columnIndex = getColumnIndexById(columns, columnId);
-  const { elementsById, itemsById } = await loadSheetContent(database, sheetId);
-  return Object.values(elementsById).filter((element) => {
-    const item = getCardItem(element, itemsById);
-    return item !== undefined && getColumnIndex(item, columns) === columnIndex;
-  });
+  const cards = await listCardPlacements(database, sheetId);
+  return cards.filter((card) => getColumnIndex(card, columns) === columnIndex);
 }
 
 /** The last column completes a to-do or reminder, and leaving it reopens one. Other types keep their status. */
@@ -138,8 +138,7 @@ export function moveCards(
     if (nextCardId === undefined || !cards[0]) return;
 
     const columnCards = await listColumnCards(transaction, cards[0].sheetId, columnId);
-    for (const { id, order } of getInsertionOrders(columnCards, cardIds, nextCardId))
-      await updateEntity(transaction, 'boardElement', id, { order });
+    await updateElements(transaction, getInsertionOrders(columnCards, cardIds, nextCardId));
   });
 }
 

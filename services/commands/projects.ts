@@ -34,7 +34,7 @@ export function markProjectOpened(database: Database, projectId: string): Promis
 
 export async function setArchived(
   database: Database,
-  entityType: 'folder' | 'project' | 'sheet' | 'boardElement',
+  entityType: 'folder' | 'project' | 'sheet',
   entityId: string,
   isArchived: boolean,
 ): Promise<void> {

@@ -2,7 +2,7 @@ import { getOrderBetween } from '@dayleaf/core';
 import type { Database } from '@/repositories/database';
 import { listProjectSheets } from '@/repositories/sheets';
 import type { Sheet } from '@/shared/api/generated';
-import { createEntity, getEntity, updateEntity, type NewEntity } from './entities';
+import { createEntity, getEntity, updateEntities, type NewEntity } from './entities';
 import { getInsertionOrders } from './manualOrder';
 
 /** Adds a sheet after the project's other sheets. */
@@ -27,7 +27,8 @@ export function moveSheet(database: Database, sheetId: string, direction: -1 | 1
     if (newIndex < 0 || newIndex >= sheets.length) return;
 
     const nextSheet = sheets.filter((sheet) => sheet.id !== sheetId)[newIndex];
-    for (const { id, order } of getInsertionOrders(sheets, [sheetId], nextSheet?.id ?? null))
-      await updateEntity(transaction, 'sheet', id, { order });
+    const orders = getInsertionOrders(sheets, [sheetId], nextSheet?.id ?? null);
+    const updates = orders.map(({ id, order }) => ({ entityId: id, fields: { order } }));
+    await updateEntities(transaction, 'sheet', updates);
   });
 }

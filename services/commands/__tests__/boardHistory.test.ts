@@ -1,7 +1,8 @@
 import fc from 'fast-check';
-import { createBoardFixture } from '@/dev/testing/createBoardFixture';
+import { createBoardFixture, loadColumnTitles } from '@/dev/testing/createBoardFixture';
 import { findEntities, listEntityIds } from '@/repositories/entities';
 import { listSheetElements } from '@/repositories/sheetContent';
+import { listTrashEntries } from '@/repositories/trash';
 import { copySelection, moveSelectionToSheet, pasteElements } from '../boardClipboard';
 import {
   EMPTY_HISTORY,
@@ -16,7 +17,7 @@ import {
   setSelectionGrouped,
   translateSelection,
 } from '../boardSelection';
-import { addElements, createCardWithTodo, getSortedColumns, moveCards } from '../cards';
+import { addCard, addElements, createCardWithTodo, getSortedColumns, moveCards } from '../cards';
 import { addColumn, deleteColumn, moveColumn, renameColumn } from '../columns';
 import { getEntity, updateEntity } from '../entities';
 
@@ -109,6 +110,18 @@ async function takeSnapshot(database) {
   return snapshot;
 }
 
+/** A redone card has a new id, so this snapshot holds the item in each card and no ids. */
+async function takeSnapshotWithoutIds(database) {
+  const snapshot = await takeSnapshot(database);
+  const rows = Object.values(snapshot).map((entity) => ({
+    ...entity,
+    id: null,
+    itemId: { ...snapshot[entity.itemId], id: null },
+    parentId: snapshot[entity.parentId]?.order,
+  }));
+  return rows.map((row) => JSON.stringify(row)).sort();
+}
+
 function recordMove(database, history, card, position) {
   return recordStep(database, history, (transaction) =>
     updateEntity(transaction, 'boardElement', card.id, position),
@@ -134,7 +147,7 @@ it('restores any 50 undone edits by redoing them', () =>
     fc.asyncProperty(editsArbitrary, async (edits) => {
       const board = await createBoardFixture(['A', 'B', 'C', 'D', 'E']);
       const history = await recordAllEdits(board, edits);
-      const expectedSnapshot = await takeSnapshot(board.database);
+      const expectedSnapshot = await takeSnapshotWithoutIds(board.database);
 
       await repeatStep(
         redoStep,
@@ -142,7 +155,7 @@ it('restores any 50 undone edits by redoing them', () =>
         await repeatStep(undoStep, board.database, history),
       );
 
-      expect(await takeSnapshot(board.database)).toEqual(expectedSnapshot);
+      expect(await takeSnapshotWithoutIds(board.database)).toEqual(expectedSnapshot);
     }),
     { seed: 20270109, numRuns: 8 },
   ));
@@ -176,4 +189,49 @@ it('leaves a field that another device has changed since', async () => {
   await undoStep(database, history);
 
   expect(await getEntity(database, 'boardElement', cards[0].id)).toMatchObject({ x: 500, y: 0 });
+});
+
+describe('undoing a new card', () => {
+  async function recordNewCard() {
+    const board = await createBoardFixture([]);
+    const history = await recordStep(board.database, EMPTY_HISTORY, (transaction) =>
+      createCardWithTodo(transaction, { sheetId: board.sheetId, title: 'New', columnId: 'done' }),
+    );
+    const [card] = await listSheetElements(board.database, board.sheetId);
+    return { ...board, history, card };
+  }
+
+  it('leaves nothing in Trash', async () => {
+    const { database, history } = await recordNewCard();
+
+    await undoStep(database, history);
+
+    expect(await listTrashEntries(database, '')).toEqual([]);
+  });
+
+  it('keeps a to-do that was edited since in Trash', async () => {
+    const { database, history, card } = await recordNewCard();
+    await updateEntity(database, 'item', card.itemId, { tags: ['trip'] });
+
+    await undoStep(database, history);
+
+    expect(await listTrashEntries(database, '')).toMatchObject([{ entityId: card.itemId }]);
+  });
+
+  it('keeps a to-do that is also on another sheet in Trash', async () => {
+    const { database, otherSheetId, history, card } = await recordNewCard();
+    await addCard(database, { sheetId: otherSheetId, itemId: card.itemId });
+
+    await undoStep(database, history);
+
+    expect(await listTrashEntries(database, '')).toMatchObject([{ entityId: card.itemId }]);
+  });
+
+  it('is redone in the same column', async () => {
+    const { database, sheetId, history } = await recordNewCard();
+
+    await redoStep(database, await undoStep(database, history));
+
+    expect((await loadColumnTitles(database, sheetId)).Done).toEqual(['New']);
+  });
 });

@@ -181,3 +181,11 @@ describe('columns', () => {
     await expect(deleteColumn(database, sheetId, 'done')).rejects.toThrow('marks cards done');
   });
 });
+
+it('refuses a second card for one item on a sheet', async () => {
+  const { database, sheetId, cards } = await createBoardFixture(['A']);
+
+  const result = addCard(database, { sheetId, itemId: cards[0].itemId });
+
+  await expect(result).rejects.toThrow('already on this sheet');
+});
