@@ -1,5 +1,12 @@
 import { expect, test } from '../support/fixtures';
-import { dragCardToColumn, getCard, getColumn, liftCard, pushKanbanBoard } from '../support/kanban';
+import {
+  dragCardToColumn,
+  getCard,
+  getColumn,
+  liftCard,
+  liftDrawerItem,
+  pushKanbanBoard,
+} from '../support/kanban';
 import { createTestSession, pullEntities, pushEntities } from '../support/testApi';
 import { getCenter, startTouch } from '../support/touch';
 
@@ -86,22 +93,38 @@ test("another device's edit waits for a drag to end", async ({ openDevice }) => 
   await expect(getCard(page, 'Todo', 'Card 1')).toBeHidden();
 });
 
-test('an item dragged from the drawer lands in the column under the finger', async ({
-  openDevice,
-}) => {
+test('an item dragged from the drawer lands on its placeholder', async ({ openDevice }) => {
   const session = await createTestSession();
   await pushEntities(session, 'item', [{ type: 'memo', title: 'Packing list' }]);
   const page = await openDevice(session, { path: (await pushKanbanBoard(session, TITLES)).path });
-  await page.getByRole('button', { name: 'Item drawer' }).tap();
-  const row = page.getByRole('button', { name: 'Packing list' });
-  await row.tap({ trial: true });
+  const touch = await liftDrawerItem(page, 'Packing list');
 
-  const touch = await startTouch(page, await getCenter(row));
-  await expect(page.getByTestId('drawer-drag-preview')).toBeVisible();
-  await touch.moveFingers([{ x: 340, y: 280 }]);
+  await touch.moveFingers([{ x: 320, y: 280 }]);
+  await getColumn(page, 'Doing')
+    .getByTestId('drop-placeholder')
+    .and(page.locator('[style*="opacity: 1"]'))
+    .waitFor();
   await touch.releaseFingers();
 
   await expect(getCard(page, 'Doing', 'Packing list')).toBeVisible();
+});
+
+test('a synced card that is undone and redone is on the server once', async ({ openDevice }) => {
+  const session = await createTestSession();
+  const page = await openDevice(session, {
+    path: (await pushKanbanBoard(session, ['Card 1'])).path,
+  });
+  const pullTitles = async () =>
+    (await pullEntities(session, 'item')).map(({ title }) => title).sort();
+  await page.getByRole('button', { name: 'Add card to Todo' }).tap();
+  await page.getByLabel('Card title').pressSequentially('Card 2\n');
+  await expect.poll(pullTitles).toHaveLength(2);
+
+  await page.getByRole('button', { name: 'Undo' }).tap();
+  await expect.poll(pullTitles).toHaveLength(1);
+  await page.getByRole('button', { name: 'Redo' }).tap();
+
+  await expect.poll(pullTitles).toEqual(['Card 1', 'Card 2']);
 });
 
 test('hardware keys select every card, delete and undo', async ({ openDevice }) => {

@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import { getCard, liftCard } from '../support/kanban';
-import { createTestSession } from '../support/testApi';
+import { getCard, liftCard, liftDrawerItem, pushKanbanBoard } from '../support/kanban';
+import { injectStorageFault } from '../support/storageFaults';
+import { createTestSession, pullEntities, pushEntities } from '../support/testApi';
 
 function tapButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).tap();
@@ -132,4 +133,50 @@ test('the drawer and menus', async ({ openDevice }) => {
   await tapButton(page, 'Project options');
   await tapButton(page, 'Keyboard shortcuts');
   await captureScreen(page, 'boards/shortcuts');
+});
+
+test('200-character titles, offline', async ({ openDevice }) => {
+  const title = 'Everything to arrange before the long trip along the coast '
+    .repeat(4)
+    .slice(0, 200);
+  const session = await createTestSession();
+  await pushKanbanBoard(session, [title], [title, 'Done']);
+  for (const entityType of ['project', 'sheet'] as const) {
+    const [{ id }] = await pullEntities(session, entityType);
+    await pushEntities(session, entityType, [{ id, title }]);
+  }
+  await pushEntities(session, 'folder', [{ name: title }]);
+  await pushEntities(session, 'item', [{ type: 'memo', title: 'Packing list' }]);
+  const page = await openDevice(session, { path: '/projects' });
+  await expect(page.getByText('1 sheet · 1 open')).toBeVisible();
+  await page.context().setOffline(true);
+  await captureScreen(page, 'projects/long-titles-offline', { includesOtherSizes: true });
+
+  await tapButton(page, /1 open$/);
+  await expect(getCard(page, title, title)).toBeVisible();
+  await captureScreen(page, 'boards/long-titles-offline', { includesOtherSizes: true });
+
+  const touch = await liftDrawerItem(page, 'Packing list');
+  await touch.moveFingers([{ x: 190, y: 310 }]);
+  await captureScreen(page, 'boards/drawer-drag');
+});
+
+test('loading and read errors', async ({ openDevice }) => {
+  const session = await createTestSession();
+  await pushKanbanBoard(session, ['Renew passport']);
+  const page = await openDevice(session, { path: '/projects' });
+  await expect(page.getByText('1 sheet · 1 open')).toBeVisible();
+  const sheetContentQuery = /json_array_length/;
+
+  const endFailure = await injectStorageFault(page, 'fail', sheetContentQuery);
+  await tapButton(page, /1 open$/);
+  await expect(page.getByText("Couldn't open this")).toBeVisible();
+  await captureScreen(page, 'boards/error');
+  await endFailure();
+
+  const endWait = await injectStorageFault(page, 'wait', sheetContentQuery);
+  await tapButton(page, 'Retry');
+  await captureScreen(page, 'boards/loading');
+  await endWait();
+  await expect(getCard(page, 'Todo', 'Renew passport')).toBeVisible();
 });

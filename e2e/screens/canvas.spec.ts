@@ -1,7 +1,8 @@
 import { addToBoard, createCanvasSheet, createNoteGrid, getButton } from '../support/canvas';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
-import { createTestSession, pullEntities } from '../support/testApi';
+import { liftDrawerItem } from '../support/kanban';
+import { createTestSession, pullEntities, pushEntities } from '../support/testApi';
 import { getCenter, startTouch } from '../support/touch';
 
 async function createDemoSheet(title: string) {
@@ -61,6 +62,25 @@ test('an empty canvas and new containers', async ({ openDevice }) => {
   await getButton(page, 'Done editing').tap();
   await addToBoard(page, 'Section');
   await captureScreen(page, 'canvas/new-containers');
+});
+
+test('long text, and a drag from the drawer', async ({ openDevice }) => {
+  const text = 'Everything to plant along the sunny side of the balcony '.repeat(4).slice(0, 200);
+  const { session, path } = await createCanvasSheet([
+    { kind: 'section', w: 340, h: 130, content: { text } },
+    { kind: 'mindNode', y: 150, content: { text } },
+    { title: text, y: 330, w: 150, h: 84 },
+    { kind: 'sticky', x: 160, y: 330, w: 180, h: 100, content: { text } },
+  ]);
+  await pushEntities(session, 'item', [{ type: 'memo', title: 'Seed list' }]);
+  const page = await openDevice(session, { path });
+  const header = await getCenter(getButton(page, /^Section: Everything/));
+  await captureScreen(page, 'canvas/long-text');
+
+  const touch = await liftDrawerItem(page, 'Seed list');
+  await touch.moveFingers([{ x: header.x, y: header.y + 60 }]);
+  await page.getByTestId('drag-highlight').waitFor();
+  await captureScreen(page, 'canvas/drawer-drag');
 });
 
 test('a canvas with 1,000 notes', async ({ openDevice }) => {

@@ -43,6 +43,16 @@ export async function liftCard(page: Page, columnName: string, title: string) {
   return { ...touch, start };
 }
 
+/** Opens the item drawer and holds a row until it lifts. The finger stays down. */
+export async function liftDrawerItem(page: Page, title: string) {
+  await page.getByRole('button', { name: 'Item drawer' }).tap();
+  const row = page.getByRole('dialog').getByRole('button', { name: title, exact: true });
+  await row.tap({ trial: true });
+  const touch = await startTouch(page, await getCenter(row));
+  await expect(page.getByTestId('drawer-drag-preview')).toBeVisible();
+  return touch;
+}
+
 /** Holds a card at the right edge until the column scrolls into view, then drops it there. */
 export async function dragCardToColumn(
   page: Page,

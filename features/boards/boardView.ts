@@ -1,6 +1,8 @@
 // What the Kanban and canvas views take from the screen around them. The owner's board and a
 // public board render the same views, so these types hold only what a viewer may see.
+import type { Point } from '@dayleaf/core/board';
 import type { Ref } from 'react';
+import type { SharedValue } from 'react-native-reanimated';
 import type { Database } from '@/repositories/database';
 import type { CardItem } from '@/repositories/sheetContent';
 import type { BoardElement, ElementKind, Sheet } from '@/shared/api/generated';
@@ -43,7 +45,7 @@ export interface BoardViewHandle {
   /** Scrolls or pans until the element is in view. */
   revealElement(elementId: string): void;
   /** Adds a card for an existing item at a point in the window, or at a free position when it is null. */
-  dropItem(itemId: string, windowPoint: { x: number; y: number } | null): void;
+  dropItem(itemId: string, windowPoint: Point | null): void;
   /** Begins creating an element. Kanban takes only `card`. */
   addElement(kind: ElementKind): void;
 }
@@ -63,6 +65,8 @@ export interface BoardViewProps {
   initialViewport?: BoardViewport | null;
   /** Called when a pan, zoom or scroll ends. */
   onViewportChange?(viewport: BoardViewport): void;
+  /** The window point at which an item from the drawer is held over the board, or null. */
+  drawerDropPoint?: SharedValue<Point | null>;
   /** Null on a read-only board, where no account may be signed in. */
   editing: BoardEditing | null;
 }

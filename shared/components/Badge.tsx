@@ -10,15 +10,27 @@ interface BadgeProps {
   label: string;
   icon?: IconName;
   color?: ColorName;
+  allowFontScaling?: boolean;
 }
 
 /** A small read-only value, such as a date, a tag or a streak. */
-export function Badge({ label, icon, color = 'textSecondary' }: BadgeProps): ReactElement {
+export function Badge({
+  label,
+  icon,
+  color = 'textSecondary',
+  allowFontScaling,
+}: BadgeProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.badge}>
       {icon && <Icon name={icon} size={12} color={color} />}
-      <Text variant="captionStrong" color={color} numberOfLines={1} style={styles.label}>
+      <Text
+        variant="captionStrong"
+        color={color}
+        numberOfLines={1}
+        allowFontScaling={allowFontScaling}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

@@ -4,7 +4,36 @@ import { GUTTER, MIN_TOUCH_TARGET, Spacing } from '@/shared/constants/layout';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
 import type { Option } from './OptionSheet';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
+
+export const TAB_PADDING = 10;
+
+interface TabProps extends Omit<TouchableProps, 'children'> {
+  label: string;
+  isSelected: boolean;
+}
+
+export function Tab({ label, isSelected, style, ...touchableProps }: TabProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      style={[styles.tab, style]}
+      {...touchableProps}
+    >
+      <Text
+        variant="bodyStrong"
+        color={isSelected ? 'textPrimary' : 'textSecondary'}
+        align="center"
+        numberOfLines={1}
+      >
+        {label}
+      </Text>
+      {isSelected && <View style={styles.indicator} />}
+    </Touchable>
+  );
+}
 
 interface TabsProps<Value extends string> {
   options: Option<Value>[];
@@ -28,32 +57,22 @@ export function Tabs<Value extends string>({
       contentContainerStyle={styles.content}
     >
       {options.map(({ value, label }) => (
-        <Touchable
+        <Tab
           key={value}
-          role="tab"
-          aria-selected={value === selectedValue}
+          label={label}
+          isSelected={value === selectedValue}
           onPress={() => onSelect(value)}
-          style={styles.tab}
-        >
-          <Text
-            variant="bodyStrong"
-            color={value === selectedValue ? 'textPrimary' : 'textSecondary'}
-          >
-            {label}
-          </Text>
-          {value === selectedValue && <View style={styles.indicator} />}
-        </Touchable>
+        />
       ))}
     </ScrollView>
   );
 }
 
-const TAB_PADDING = 10;
-
 const useStyles = createThemedStyles((colors) => ({
   tabs: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderBottomColor: colors.border },
   content: { paddingHorizontal: GUTTER - TAB_PADDING },
   tab: {
+    minWidth: MIN_TOUCH_TARGET,
     minHeight: MIN_TOUCH_TARGET,
     justifyContent: 'center',
     paddingHorizontal: TAB_PADDING,

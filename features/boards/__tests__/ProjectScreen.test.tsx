@@ -11,6 +11,7 @@ import { useKeyEventListener } from 'expo-key-event';
 import { BackHandler } from 'react-native';
 import { createBoardFixture, loadColumnTitles, seedBoard } from '@/dev/testing/createBoardFixture';
 import { renderScreen } from '@/dev/testing/renderScreen';
+import { useAppLockStore } from '@/features/appLock/appLockStore';
 import { KanbanView } from '@/features/kanban/components/KanbanView';
 import { loadSheetContent } from '@/repositories/sheetContent';
 import { moveCard } from '@/services/commands/cards';
@@ -52,6 +53,8 @@ function getViewProps() {
 function pressKey(keyPress) {
   return act(async () => jest.mocked(useKeyEventListener).mock.lastCall[0](keyPress));
 }
+
+afterEach(() => act(() => useAppLockStore.setState({ isEnabled: false })));
 
 describe('Kanban', () => {
   it('adds a card inline', async () => {
@@ -134,6 +137,16 @@ describe('toolbar', () => {
     await pressControls('Filter', 'High', 'Show board');
 
     await expectColumn('Todo', ['Card B']);
+  });
+
+  it('clears a filter that would hide a new card', async () => {
+    await renderBoard();
+    await pressControls('Filter', 'High', 'Show board', 'Add card to Doing');
+
+    fireEvent.changeText(screen.getByLabelText('Card title'), 'Card C');
+    fireEvent(screen.getByLabelText('Card title'), 'submitEditing');
+
+    await expectColumn('Doing', ['Card C']);
   });
 
   it('sorts without rewriting the manual order', async () => {
@@ -240,6 +253,25 @@ describe('selection', () => {
     fireEvent.press(screen.getByText('Undo'));
 
     await expectColumn('Todo', ['Card A', 'Card B']);
+  });
+
+  it('moves up within its column without a drag', async () => {
+    const { database, sheetId } = await renderBoard();
+
+    await pressControls('Select', 'Card A', 'Move to', 'Move up');
+
+    await waitFor(async () =>
+      expect((await loadColumnTitles(database, sheetId)).Todo).toEqual(['Card A', 'Card B']),
+    );
+  });
+
+  it('ignores keys while the app is locked', async () => {
+    useAppLockStore.setState({ isEnabled: true, status: 'locked' });
+    await renderBoard();
+
+    await pressKey({ key: 'KeyA', metaKey: true });
+
+    expect(screen.queryByText('2 selected')).toBeNull();
   });
 
   it('moves to the next column with an arrow key', async () => {

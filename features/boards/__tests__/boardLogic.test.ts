@@ -1,5 +1,5 @@
 import { createDueFields } from '@dayleaf/core';
-import { EMPTY_FILTER, filterElements } from '../utils/boardFilter';
+import { EMPTY_FILTER, filterElements, getFilterShowing } from '../utils/boardFilter';
 import { findMatchingIds } from '../utils/boardFind';
 import { sortElements } from '../utils/boardSort';
 import { expandGroups, toggleElement } from '../utils/selection';
@@ -51,6 +51,14 @@ it.each([
   const elements = filterElements(CONTENT, { ...EMPTY_FILTER, ...conditions }, CLOCK);
 
   expect(elements.map(({ id }) => id)).toEqual(expectedIds);
+});
+
+it.each(['letGo', 'archived'])('finds the filter that shows the %s card', (elementId) => {
+  const element = CONTENT.elementsById[elementId];
+
+  const filter = getFilterShowing(element, CONTENT.itemsById);
+
+  expect(filterElements(CONTENT, filter, CLOCK)).toContain(element);
 });
 
 it.each([

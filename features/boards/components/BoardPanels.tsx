@@ -1,10 +1,11 @@
-import type { ReactElement, RefObject } from 'react';
+import { useState, type ReactElement, type RefObject } from 'react';
 import type { SheetState } from '@/features/items/hooks/useSheetState';
-import type { ElementKind, Sheet } from '@/shared/api/generated';
+import type { Sheet } from '@/shared/api/generated';
 import { OptionSheet, type Option } from '@/shared/components/OptionSheet';
 import type { BoardViewHandle, VisibleElement } from '../boardView';
 import type { Board } from '../hooks/useBoard';
-import { EMPTY_FILTER, listSheetTags } from '../utils/boardFilter';
+import type { DrawerDrag } from '../hooks/useDrawerDrag';
+import { listSheetTags } from '../utils/boardFilter';
 import type { BoardSortOrder } from '../utils/boardSort';
 import { AddMenu } from './AddMenu';
 import type { BoardPanelName } from './BoardToolbar';
@@ -27,6 +28,7 @@ interface BoardPanelsProps {
   /** What the element menu and "Move to" act on. */
   targetElements: VisibleElement[];
   otherSheets: Sheet[];
+  drawerDropPoint: DrawerDrag['dropPoint'];
 }
 
 /** The bottom sheets that the toolbar and the elements open. */
@@ -36,15 +38,15 @@ export function BoardPanels({
   viewRef,
   targetElements,
   otherSheets,
+  drawerDropPoint,
 }: BoardPanelsProps): ReactElement {
   const { openSheet, getVisibility } = panels;
   const drawer = getVisibility('drawer');
 
-  function addElement(kind: ElementKind): void {
-    // A filter could hide the new element.
-    board.setFilter(EMPTY_FILTER);
-    viewRef.current?.addElement(kind);
-  }
+  // An action deselects or removes its elements, which the menu keeps showing while it closes.
+  const [menuElements, setMenuElements] = useState(targetElements);
+  const isMenuOpen = getVisibility('actions').isOpen || getVisibility('move').isOpen;
+  if (isMenuOpen && menuElements !== targetElements) setMenuElements(targetElements);
 
   return (
     <>
@@ -64,24 +66,25 @@ export function BoardPanels({
       <AddMenu
         {...getVisibility('add')}
         board={board}
-        onAddElement={addElement}
+        onAddElement={(kind) => viewRef.current?.addElement(kind)}
         onOpenDrawer={() => openSheet('drawer')}
       />
       <ElementMenu
         {...getVisibility('actions')}
         board={board}
-        elements={targetElements}
+        elements={menuElements}
         onMove={() => openSheet('move')}
       />
       <MoveElementsSheet
         {...getVisibility('move')}
         board={board}
-        elements={targetElements}
+        elements={menuElements}
         otherSheets={otherSheets}
       />
       {drawer.isOpen && (
         <ItemDrawer
           sheetId={board.sheet.id}
+          dropPoint={drawerDropPoint}
           onAddItem={(itemId, windowPoint) => viewRef.current?.dropItem(itemId, windowPoint)}
           onClose={drawer.onClose}
         />

@@ -12,12 +12,18 @@ import { listCardBadges } from '../utils/cardBadges';
 interface CardFaceProps {
   item: CardItem;
   maxTitleLineCount?: number;
+  allowFontScaling?: boolean;
   /** Applied to the frame, which clips badges that do not fit a fixed height. */
   style?: StyleProp<ViewStyle>;
 }
 
 /** A card's frame, title and badges. The view around it adds the gestures. */
-export function CardFace({ item, maxTitleLineCount = 4, style }: CardFaceProps): ReactElement {
+export function CardFace({
+  item,
+  maxTitleLineCount = 4,
+  allowFontScaling,
+  style,
+}: CardFaceProps): ReactElement {
   const styles = useStyles();
   const { today, timeZone } = useToday();
   const badges = listCardBadges(item, today, timeZone);
@@ -33,6 +39,7 @@ export function CardFace({ item, maxTitleLineCount = 4, style }: CardFaceProps):
           variant="bodyMedium"
           color={item.status === 'open' ? 'textPrimary' : 'textSecondary'}
           numberOfLines={maxTitleLineCount}
+          allowFontScaling={allowFontScaling}
           style={styles.title}
         >
           {item.title}
@@ -41,7 +48,13 @@ export function CardFace({ item, maxTitleLineCount = 4, style }: CardFaceProps):
       {badges.length > 0 && (
         <View style={styles.badges}>
           {badges.map(({ label, icon, color }, index) => (
-            <Badge key={index} label={label} icon={icon} color={color} />
+            <Badge
+              key={index}
+              label={label}
+              icon={icon}
+              color={color}
+              allowFontScaling={allowFontScaling}
+            />
           ))}
         </View>
       )}

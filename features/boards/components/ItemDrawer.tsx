@@ -1,5 +1,6 @@
 import type { Point } from '@dayleaf/core/board';
 import NonModalSheet from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
@@ -15,6 +16,7 @@ import { useBackButton } from '@/shared/hooks/useBackButton';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
 import { playLightHaptic } from '@/shared/utils/haptics';
 import { useDrawerDrag, type DrawerDrag } from '../hooks/useDrawerDrag';
+import { useViewFrame } from '../hooks/useViewFrame';
 import { DrawerItemList } from './DrawerItemList';
 
 const SNAP_POINTS = ['62%'];
@@ -22,6 +24,7 @@ const PREVIEW_SIZE = { w: 200, h: 48 };
 
 interface ItemDrawerProps {
   sheetId: string;
+  dropPoint: DrawerDrag['dropPoint'];
   /** `windowPoint` is null for a tap. */
   onAddItem(itemId: string, windowPoint: Point | null): void;
   onClose(): void;
@@ -56,20 +59,26 @@ function DragPreview({
 }
 
 /** Not a modal sheet: the board stays in view behind it, and all of it shows while an item is dragged. */
-export function ItemDrawer({ sheetId, onAddItem, onClose }: ItemDrawerProps): ReactElement {
+export function ItemDrawer({
+  sheetId,
+  dropPoint,
+  onAddItem,
+  onClose,
+}: ItemDrawerProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   // On a small phone the keyboard leaves room only for the search field and its results.
   const isCompact = useKeyboardState((keyboard) => keyboard.isVisible);
   const overlayRef = useRef<View>(null);
-  const [origin, setOrigin] = useState({ x: 0, y: 0 });
+  const { viewFrame, measureView } = useViewFrame(overlayRef);
   const [draggedItem, setDraggedItem] = useState<DrawerItem | null>(null);
-  const drag = useDrawerDrag();
-  const { isOverBoard } = drag;
+  const drag = useDrawerDrag(dropPoint, viewFrame.y);
+  const { isDrawerHidden } = drag;
   const fadeStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(isOverBoard.get() ? 0 : 1, { duration: FADE_DURATION_MS }),
+    opacity: withTiming(isDrawerHidden.get() ? 0 : 1, { duration: FADE_DURATION_MS }),
   }));
-  useBackButton(true, onClose);
+  // A card behind the drawer can open its editor, which then owns the back button.
+  useBackButton(useIsFocused(), onClose);
 
   function handleLift(item: DrawerItem): void {
     playLightHaptic();
@@ -79,8 +88,7 @@ export function ItemDrawer({ sheetId, onAddItem, onClose }: ItemDrawerProps): Re
 
   function handleRelease(windowPoint: Point | null): void {
     setDraggedItem(null);
-    // A release above the board, on the header, cancels the drag.
-    if (!windowPoint || !draggedItem || windowPoint.y < origin.y) return isOverBoard.set(false);
+    if (!windowPoint || !draggedItem) return isDrawerHidden.set(false);
     playLightHaptic();
     onAddItem(draggedItem.id, windowPoint);
     onClose();
@@ -89,7 +97,7 @@ export function ItemDrawer({ sheetId, onAddItem, onClose }: ItemDrawerProps): Re
   return (
     <View
       ref={overlayRef}
-      onLayout={() => overlayRef.current?.measureInWindow((x, y) => setOrigin({ x, y }))}
+      onLayout={measureView}
       style={[styles.overlay, { bottom: -insets.bottom }]}
     >
       <Animated.View style={[styles.overlay, fadeStyle]}>
@@ -137,7 +145,7 @@ export function ItemDrawer({ sheetId, onAddItem, onClose }: ItemDrawerProps): Re
           </View>
         </NonModalSheet>
       </Animated.View>
-      {draggedItem && <DragPreview title={draggedItem.title} origin={origin} drag={drag} />}
+      {draggedItem && <DragPreview title={draggedItem.title} origin={viewFrame} drag={drag} />}
     </View>
   );
 }

@@ -11,6 +11,11 @@ import type { VisibleElement } from '../boardView';
 import type { Board } from '../hooks/useBoard';
 import { MODE_ICONS } from './SheetBar';
 
+const REORDER_STEPS = [
+  { title: 'Move up', icon: 'arrow-up', direction: { x: 0, y: -1 } },
+  { title: 'Move down', icon: 'arrow-down', direction: { x: 0, y: 1 } },
+] as const;
+
 interface MoveElementsSheetProps extends SheetVisibility {
   board: Board;
   elements: VisibleElement[];
@@ -24,6 +29,10 @@ export function MoveElementsSheet({
   ...visibility
 }: MoveElementsSheetProps): ReactElement {
   const cards = elements.filter(({ kind }) => kind === 'card');
+  const cardIds = cards.map(({ id }) => id);
+  const reorderSteps = REORDER_STEPS.filter(({ direction }) =>
+    board.actions.canReorder(cardIds, direction),
+  );
   const columns = cards.length === 0 ? [] : [...board.sheet.columns].sort(compareByOrder);
 
   function holdsEveryCard(columnIndex: number): boolean {
@@ -43,11 +52,20 @@ export function MoveElementsSheet({
           hasDivider={false}
           onPress={() => {
             visibility.onClose();
-            if (!holdsEveryCard(columnIndex))
-              board.actions.moveToColumn(
-                cards.map(({ id }) => id),
-                column,
-              );
+            if (!holdsEveryCard(columnIndex)) board.actions.moveToColumn(cardIds, column);
+          }}
+        />
+      ))}
+      {reorderSteps.length > 0 && <SectionLabel label="Within the column" />}
+      {reorderSteps.map(({ title, icon, direction }) => (
+        <ListRow
+          key={title}
+          title={title}
+          icon={icon}
+          hasDivider={false}
+          onPress={() => {
+            visibility.onClose();
+            board.actions.moveOneStep(cardIds, direction);
           }}
         />
       ))}

@@ -5,8 +5,7 @@ import type { IconName } from '@/shared/components/Icon';
 import { IconButton } from '@/shared/components/IconButton';
 import type { Option } from '@/shared/components/OptionSheet';
 import { SegmentedControl } from '@/shared/components/SegmentedControl';
-import { Text } from '@/shared/components/Text';
-import { Touchable } from '@/shared/components/Touchable';
+import { Tab, TAB_PADDING } from '@/shared/components/Tabs';
 import { GUTTER, Spacing } from '@/shared/constants/layout';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
 import type { VisibleSheet } from '../boardView';
@@ -17,7 +16,6 @@ const MODE_OPTIONS: Option<Sheet['mode']>[] = [
   { value: 'canvas', label: 'Canvas', icon: MODE_ICONS.canvas },
   { value: 'kanban', label: 'Kanban', icon: MODE_ICONS.kanban },
 ];
-const TAB_PADDING = 11;
 /** How much of the earlier tabs stays in view beside the selected one. */
 const SCROLL_MARGIN = 130;
 
@@ -60,10 +58,10 @@ export function SheetBar({
           {sheets.map(({ id, title }) => {
             const isSelected = id === selectedSheet.id;
             return (
-              <Touchable
+              <Tab
                 key={id}
-                role="tab"
-                aria-selected={isSelected}
+                label={title}
+                isSelected={isSelected}
                 onPress={() => (isSelected ? onOpenMenu?.() : onSelectSheet(id))}
                 onLongPress={() => {
                   onSelectSheet(id);
@@ -73,16 +71,7 @@ export function SheetBar({
                   setTabXs((xs) => ({ ...xs, [id]: layout.x }))
                 }
                 style={styles.tab}
-              >
-                <Text
-                  variant="bodyStrong"
-                  color={isSelected ? 'textPrimary' : 'textSecondary'}
-                  numberOfLines={1}
-                >
-                  {title}
-                </Text>
-                {isSelected && <View style={styles.indicator} />}
-              </Touchable>
+              />
             );
           })}
         </View>
@@ -116,13 +105,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   scrollContent: { alignItems: 'center', paddingLeft: GUTTER - TAB_PADDING },
   tabs: { flexDirection: 'row' },
-  tab: { maxWidth: 200, minHeight: 52, justifyContent: 'center', paddingHorizontal: TAB_PADDING },
-  indicator: {
-    position: 'absolute',
-    bottom: 0,
-    left: TAB_PADDING,
-    right: TAB_PADDING,
-    height: 2,
-    backgroundColor: colors.accent,
-  },
+  tab: { maxWidth: 200, minHeight: 52 },
 }));

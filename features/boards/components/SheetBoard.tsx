@@ -1,3 +1,4 @@
+import type { Point } from '@dayleaf/core/board';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import {
   useEffect,
@@ -8,6 +9,7 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 import { CanvasView } from '@/features/canvas/components/CanvasView';
 import { useSheetState } from '@/features/items/hooks/useSheetState';
 import { KanbanView } from '@/features/kanban/components/KanbanView';
@@ -51,6 +53,7 @@ function LoadedBoard({
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const viewRef = useRef<BoardViewHandle>(null);
+  const drawerDropPoint = useSharedValue<Point | null>(null);
   const panels = useSheetState<BoardPanelName>();
   const [menuElementId, setMenuElementId] = useState<string | null>(null);
   const initialElement = initialElementId ? content.elementsById[initialElementId] : undefined;
@@ -102,6 +105,7 @@ function LoadedBoard({
         isSorted={board.sortOrder !== 'manual'}
         initialViewport={initialViewport}
         onViewportChange={onViewportChange}
+        drawerDropPoint={drawerDropPoint}
         editing={editing}
       />
       <BoardToolbar board={board} onOpenPanel={openToolbarPanel} />
@@ -115,6 +119,7 @@ function LoadedBoard({
             : board.selectedElements
         }
         otherSheets={otherSheets}
+        drawerDropPoint={drawerDropPoint}
       />
     </View>
   );

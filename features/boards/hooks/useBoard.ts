@@ -7,7 +7,7 @@ import type { BoardViewHandle, VisibleElement } from '../boardView';
 import {
   EMPTY_FILTER,
   filterElements,
-  isElementArchived,
+  getFilterShowing,
   type BoardFilter,
 } from '../utils/boardFilter';
 import { sortByPosition, sortElements, type BoardSortOrder } from '../utils/boardSort';
@@ -47,10 +47,9 @@ interface BoardOptions {
 export function useBoard({ sheet, content, viewRef, initialElement }: BoardOptions): Board {
   const { itemsById } = content;
   const clock = useToday();
-  const [filter, setFilter] = useState({
-    ...EMPTY_FILTER,
-    isArchived: initialElement !== undefined && isElementArchived(initialElement, itemsById),
-  });
+  const [filter, setFilter] = useState(
+    initialElement ? getFilterShowing(initialElement, itemsById) : EMPTY_FILTER,
+  );
   const [sortOrder, setSortOrder] = useState<BoardSortOrder>('manual');
 
   const elements = sortElements(
@@ -65,7 +64,8 @@ export function useBoard({ sheet, content, viewRef, initialElement }: BoardOptio
 
   const revealElement = useElementReveal(viewRef, shownElements, initialElement?.id);
   const find = useBoardFind(shownElements, itemsById, revealElement);
-  const history = useBoardHistory(sheet.id);
+  // A filter could hide what was just added, which would look like a failed save.
+  const history = useBoardHistory(sheet.id, () => setFilter(EMPTY_FILTER));
   const selection = useBoardSelection(shownElements);
   const actions = useElementActions({
     sheet,

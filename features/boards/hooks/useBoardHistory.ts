@@ -21,7 +21,11 @@ export interface BoardHistoryControls {
   canRedo: boolean;
 }
 
-export function useBoardHistory(sheetId: string): BoardHistoryControls {
+function isElementCreation({ entityType, previousFields }: EntityEdit): boolean {
+  return entityType === 'boardElement' && previousFields === null;
+}
+
+export function useBoardHistory(sheetId: string, onElementAdded: () => void): BoardHistoryControls {
   const runCommand = useCommand();
   const store = useBoardSessionStore();
   const canUndo = useStore(store, (state) =>
@@ -66,7 +70,10 @@ export function useBoardHistory(sheetId: string): BoardHistoryControls {
       recordStep(database, history, command),
     );
     const step = getHistory().undoSteps.at(-1);
-    if (options?.undoMessage && step && step !== previousStep) offerUndo(options.undoMessage, step);
+    if (!step || step === previousStep) return isSaved;
+
+    if (step.some(isElementCreation)) onElementAdded();
+    if (options?.undoMessage) offerUndo(options.undoMessage, step);
     return isSaved;
   };
 

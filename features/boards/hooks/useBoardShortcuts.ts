@@ -1,6 +1,7 @@
 import { useKeyEventListener } from 'expo-key-event';
 import { useEffect, useState } from 'react';
 import { TextInput } from 'react-native';
+import { useLockStatus } from '@/features/appLock/appLockStore';
 import { findShortcut } from '../utils/shortcuts';
 import type { Board } from './useBoard';
 
@@ -10,15 +11,32 @@ function isTextInputFocused(): boolean {
   return Boolean(TextInput.State.currentlyFocusedInput());
 }
 
-export function useBoardShortcuts(board: Board, isEnabled: boolean, showHelp: () => void): void {
-  // The listener holds the native focus, so it must yield to a text field and take the focus back
-  // afterwards. With a hardware keyboard attached, no keyboard event reports either moment.
-  const [isTyping, setIsTyping] = useState(false);
+/** Polls, because no keyboard event reports a change of focus while a hardware keyboard is attached. */
+function useIsTyping(isEnabled: boolean): boolean {
+  const [isTyping, setIsTyping] = useState(isTextInputFocused);
   useEffect(() => {
     if (!isEnabled) return;
-    const timer = setInterval(() => setIsTyping(isTextInputFocused()), FOCUS_POLL_INTERVAL_MS);
+    let wasFocused = false;
+    const timer = setInterval(() => {
+      const isFocused = isTextInputFocused();
+      // No field has focus for a moment while one replaces another, so one poll does not end typing.
+      setIsTyping(isFocused || wasFocused);
+      wasFocused = isFocused;
+    }, FOCUS_POLL_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [isEnabled]);
+  return isTyping;
+}
+
+export function useBoardShortcuts(
+  board: Board,
+  isScreenFocused: boolean,
+  showHelp: () => void,
+): void {
+  // The board stays mounted behind the lock screen.
+  const isEnabled = useLockStatus() === 'unlocked' && isScreenFocused;
+  // The listener is a native view that takes focus as it starts, and loses it to any text field.
+  const isTyping = useIsTyping(isEnabled);
 
   useKeyEventListener(
     (keyPress) => {

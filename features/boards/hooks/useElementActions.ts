@@ -42,6 +42,8 @@ export interface ElementActions {
   moveToColumn(cardIds: string[], column: SheetColumn): void;
   moveToSheet(elementIds: string[], targetSheet: Sheet): void;
   moveOneStep(elementIds: string[], direction: Point): void;
+  /** Whether `moveOneStep` would reorder Kanban cards within their column. */
+  canReorder(cardIds: string[], direction: Point): boolean;
 }
 
 export function useElementActions({
@@ -70,6 +72,15 @@ export function useElementActions({
       showToast('Pasted. Switch to the canvas to see all of it.');
   }
 
+  function canReorder(cardIds: string[], direction: Point): boolean {
+    if (sheet.mode !== 'kanban' || isSorted) return false;
+    const ids = new Set(cardIds);
+    const sourceColumns = columns.filter(({ cards }) =>
+      cards.some(({ element }) => ids.has(element.id)),
+    );
+    return sourceColumns.length === 1 && getStepDestination(columns, cardIds, direction) !== null;
+  }
+
   function moveOneStep(elementIds: string[], direction: Point): void {
     if (sheet.mode === 'canvas') {
       const offset = { x: direction.x * NUDGE_DISTANCE, y: direction.y * NUDGE_DISTANCE };
@@ -77,6 +88,7 @@ export function useElementActions({
         translateSelection(database, { sheetId, elementIds }, offset),
       );
     }
+    if (direction.y !== 0 && !canReorder(elementIds, direction)) return;
     const destination = getStepDestination(columns, elementIds, direction);
     if (!destination || !elementIds[0]) return;
     const nextCardId = isSorted ? undefined : destination.nextCardId;
@@ -130,5 +142,6 @@ export function useElementActions({
         `Moved to ${targetSheet.title}`,
       ),
     moveOneStep,
+    canReorder,
   };
 }

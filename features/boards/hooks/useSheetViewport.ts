@@ -13,7 +13,7 @@ export function useSheetViewport({ id, mode }: VisibleSheet): ViewportProps | nu
   const runCommand = useCommand();
   const queryClient = useQueryClient();
   const preferenceKey = `sheetViewports.${id}`;
-  const { data: viewports } = useLocalQuery({
+  const { data: viewports, isPending } = useLocalQuery({
     queryKey: [preferenceKey],
     topics: [],
     load: (database) => getPreference<ViewportsByMode>(database, preferenceKey),
@@ -26,6 +26,6 @@ export function useSheetViewport({ id, mode }: VisibleSheet): ViewportProps | nu
     void runCommand((database) => savePreference(database, preferenceKey, newViewports));
   }
 
-  if (viewports === undefined) return null;
+  if (isPending) return null;
   return { initialViewport: viewports?.[mode], onViewportChange: saveViewport };
 }

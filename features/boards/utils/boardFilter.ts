@@ -60,11 +60,18 @@ function isItemShown(item: CardItem, filter: BoardFilter, clock: Clock): boolean
   );
 }
 
-export function isElementArchived(
+function isElementArchived(element: VisibleElement, itemsById: SheetContent['itemsById']): boolean {
+  return Boolean(element.archivedAt) || getCardItem(element, itemsById)?.status === 'archived';
+}
+
+/** Returns the filter that shows `element`, which EMPTY_FILTER hides when it is archived or let go. */
+export function getFilterShowing(
   element: VisibleElement,
   itemsById: SheetContent['itemsById'],
-): boolean {
-  return Boolean(element.archivedAt) || getCardItem(element, itemsById)?.status === 'archived';
+): BoardFilter {
+  if (isElementArchived(element, itemsById)) return { ...EMPTY_FILTER, isArchived: true };
+  const isLetGo = getCardItem(element, itemsById)?.status === 'letGo';
+  return isLetGo ? { ...EMPTY_FILTER, statuses: ['letGo'] } : EMPTY_FILTER;
 }
 
 /** Conditions on items hide only cards, so the notes and sections around them stay in view. */

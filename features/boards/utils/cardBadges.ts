@@ -1,21 +1,7 @@
 import { countDaysBetween, getDueDate, getDueTime, type CalendarDate } from '@dayleaf/core';
-import type { IconName } from '@/shared/components/Icon';
-import type { ColorName } from '@/shared/constants/colors';
-import {
-  ITEM_TYPE_APPEARANCE,
-  PRIORITY_APPEARANCE,
-  STATUS_LABELS,
-} from '@/shared/constants/itemAppearance';
+import { composeCardBadges, type CardBadge } from '@dayleaf/core/appearance';
 import { formatDate, formatRelativeDate, formatTime } from '@/shared/utils/formatDate';
 import type { CardItem } from '../boardView';
-
-const MAX_TAG_BADGE_COUNT = 2;
-
-export interface CardBadge {
-  label: string;
-  icon?: IconName;
-  color?: ColorName;
-}
 
 function formatCompactDate(date: CalendarDate, today: CalendarDate): string {
   const dayOffset = countDaysBetween(today, date);
@@ -41,22 +27,5 @@ function listDueBadges(item: CardItem, today: CalendarDate, timeZone: string): C
 
 /** Returns a card's badges, the most important first. */
 export function listCardBadges(item: CardItem, today: CalendarDate, timeZone: string): CardBadge[] {
-  const { type, status, priority, checklist, linkCount, tags } = item;
-  const badges: CardBadge[] = [];
-  if (status === 'letGo') badges.push({ label: STATUS_LABELS.letGo, icon: 'wind' });
-  if (status === 'archived') badges.push({ label: STATUS_LABELS.archived, icon: 'archive' });
-  if (type !== 'todo') badges.push(ITEM_TYPE_APPEARANCE[type]);
-  badges.push(...listDueBadges(item, today, timeZone));
-  if (priority !== 'none' && status === 'open')
-    badges.push({ ...PRIORITY_APPEARANCE[priority], icon: 'flag' });
-  if (checklist.totalCount > 0)
-    badges.push({
-      label: `${checklist.checkedCount}/${checklist.totalCount}`,
-      icon: 'check-square',
-    });
-  if (linkCount) badges.push({ label: String(linkCount), icon: 'link' });
-  badges.push(...tags.slice(0, MAX_TAG_BADGE_COUNT).map((tag) => ({ label: `#${tag}` })));
-  if (tags.length > MAX_TAG_BADGE_COUNT)
-    badges.push({ label: `+${tags.length - MAX_TAG_BADGE_COUNT}` });
-  return badges;
+  return composeCardBadges(item, listDueBadges(item, today, timeZone));
 }

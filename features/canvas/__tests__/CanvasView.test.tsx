@@ -1,12 +1,13 @@
-import { act, renderAsync, screen } from '@testing-library/react-native';
+import { act, renderAsync, screen, waitFor } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Dimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { BoardViewHandle, BoardViewProps } from '@/features/boards/boardView';
+import { updateEntity } from '@/services/commands/entities';
 import { CanvasView } from '../components/CanvasView';
 import { StickyFace } from '../components/faces/StickyFace';
 import { buildElement } from '../utils/elementKinds';
-import { note, noteInSection, pressButton, runAction, section } from './screenHelpers';
+import { note, noteInSection, openSheet, pressButton, runAction, section } from './screenHelpers';
 
 const mockKeyboard = { isVisible: true, height: 600 };
 
@@ -28,7 +29,11 @@ function SignedOutCanvas(props: Partial<BoardViewProps>) {
 }
 const collapsedElements = [{ ...section, collapsed: true }, noteInSection];
 const notes = Array.from({ length: 1000 }, (_, index) =>
-  buildElement('sticky', { x: (index % 25) * 170, y: Math.floor(index / 25) * 160 }),
+  buildElement('sticky', {
+    x: (index % 25) * 170,
+    y: Math.floor(index / 25) * 160,
+    content: { text: `Note ${index}` },
+  }),
 );
 const actualSize = { x: 0, y: 0, scale: 1 };
 
@@ -62,15 +67,32 @@ it('mounts no element when 1,000 are in view', async () => {
   expect(screen.queryByTestId('canvas-element')).toBeNull();
 });
 
-it('renders only the element that moved', async () => {
-  await renderAsync(<SignedOutCanvas elements={notes} initialViewport={actualSize} />);
-  jest.mocked(StickyFace).mockClear();
+describe('a stored sheet of 1,000 notes', () => {
+  /** Waits until the view has the first note's stored `x`, and returns the notes rendered meanwhile. */
+  async function getRenderedIds(expectedX: number) {
+    await waitFor(() =>
+      expect(screen.UNSAFE_getByType(CanvasView).props.elements[0].x).toBe(expectedX),
+    );
+    return new Set(jest.mocked(StickyFace).mock.calls.map(([{ face }]) => face.node.element.id));
+  }
 
-  await screen.rerenderAsync(
-    <SignedOutCanvas elements={[{ ...notes[0], x: 30 }, ...notes.slice(1)]} />,
-  );
+  it('renders only the note that the user moves', async () => {
+    await openSheet(notes, actualSize);
+    jest.mocked(StickyFace).mockClear();
 
-  expect(StickyFace).toHaveBeenCalledTimes(1);
+    await runAction('Sticky note: Note 0', 'moveRight');
+
+    expect(await getRenderedIds(40)).toEqual(new Set([notes[0].id]));
+  });
+
+  it('renders only the note that another device moves', async () => {
+    const { database } = await openSheet(notes, actualSize);
+    jest.mocked(StickyFace).mockClear();
+
+    await updateEntity(database, 'boardElement', notes[0].id, { x: 30 });
+
+    expect(await getRenderedIds(30)).toEqual(new Set([notes[0].id]));
+  });
 });
 
 it('pans the note being edited above the keyboard', async () => {

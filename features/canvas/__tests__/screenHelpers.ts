@@ -1,8 +1,9 @@
 import { createId } from '@dayleaf/core';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderScreen } from '@/dev/testing/renderScreen';
-import type { VisibleElement } from '@/features/boards/boardView';
+import type { BoardViewport, VisibleElement } from '@/features/boards/boardView';
 import { ProjectScreen } from '@/features/boards/screens/ProjectScreen';
+import { savePreference } from '@/repositories/preferences';
 import { listSheetElements } from '@/repositories/sheetContent';
 import { addElements, createCardWithTodo } from '@/services/commands/cards';
 import { createEntity } from '@/services/commands/entities';
@@ -14,7 +15,7 @@ export const section = buildElement('section', { y: 200, content: { text: 'Sprin
 export const noteInSection = { ...note, x: 20, y: 250, parentId: section.id };
 
 /** Opens a canvas sheet. A card's `content.text` becomes the title of its to-do. */
-export async function openSheet(elements: VisibleElement[]) {
+export async function openSheet(elements: VisibleElement[], viewport?: BoardViewport) {
   const [projectId, sheetId] = [createId(), createId()];
   const { database, onNavigate } = await renderScreen(ProjectScreen, {
     params: { projectId, sheetId },
@@ -26,16 +27,15 @@ export async function openSheet(elements: VisibleElement[]) {
         title: 'Ideas',
         mode: 'canvas',
       });
-      for (const [order, element] of elements.entries()) {
-        if (element.kind !== 'card') await addElements(store, sheetId, [{ ...element, order }]);
-        else
-          await createCardWithTodo(store, {
-            ...element,
-            sheetId,
-            order,
-            title: element.content.text!,
-          });
-      }
+      await savePreference(store, `sheetViewports.${sheetId}`, { canvas: viewport });
+      const rows = elements.map((element, order) => ({ ...element, sheetId, order }));
+      await addElements(
+        store,
+        sheetId,
+        rows.filter(({ kind }) => kind !== 'card'),
+      );
+      for (const card of rows.filter(({ kind }) => kind === 'card'))
+        await createCardWithTodo(store, { ...card, title: card.content.text! });
     },
   });
   await screen.findByTestId('canvas-view');

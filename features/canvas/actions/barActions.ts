@@ -1,6 +1,7 @@
 import { isCompletableType } from '@dayleaf/core';
 import { canContain, listDescendantIds } from '@dayleaf/core/board';
 import type { VisibleElement } from '@/features/boards/boardView';
+import { getCardItem } from '@/repositories/sheetContent';
 import type { CanvasNode, CanvasScene } from '../canvasTypes';
 import type { EditableCanvas } from '../hooks/useCanvas';
 import { isCollectionEntry, isMindBranch } from '../utils/elementKinds';
@@ -10,7 +11,7 @@ import { getMovingSet } from '../utils/selection';
 import { addChild, addElement, addSibling } from './createActions';
 import type { ElementAction } from './elementAction';
 import { listTableActions } from './tableActions';
-import { findCardItem, openElement, toggleItemDone } from './tapActions';
+import { openElement, toggleItemDone } from './tapActions';
 
 /** Returns the sections and collections that `node` can be moved into. */
 export function listContainers(
@@ -51,7 +52,7 @@ function listEntryActions(canvas: EditableCanvas, node: CanvasNode): ElementActi
 }
 
 function listCardActions(canvas: EditableCanvas, { element }: CanvasNode): ElementAction[] {
-  const item = findCardItem(canvas, element);
+  const item = getCardItem(element, canvas.itemsById);
   if (!item || !isCompletableType(item.type)) return [];
   const onPress = (): void => toggleItemDone(canvas, item);
   return item.status === 'done'

@@ -1,5 +1,6 @@
 import type { Size } from '@dayleaf/core/board';
 import type { VisibleElement } from '@/features/boards/boardView';
+import type { Database } from '@/repositories/database';
 import {
   getContentText,
   saveElementDrawing,
@@ -7,7 +8,7 @@ import {
   updateElements,
   type ElementChange,
 } from '@/services/commands/canvasElements';
-import { addElements, createCardWithTodo } from '@/services/commands/cards';
+import { addCard, addElements, createCardWithTodo } from '@/services/commands/cards';
 import type { TextEdit } from '../canvasTypes';
 import type { RunOptimisticEdit } from '../hooks/useOptimisticEdits';
 import { applyChanges, includeElement } from '../utils/applyChanges';
@@ -19,6 +20,18 @@ export interface CanvasWriter {
   saveNewElement(element: VisibleElement): Promise<boolean>;
   saveText(textEdit: TextEdit): Promise<boolean>;
   replaceDrawing(element: VisibleElement, attachmentId: string, size: Size): Promise<boolean>;
+}
+
+function createElement(
+  database: Database,
+  sheetId: string,
+  element: VisibleElement,
+): Promise<unknown> {
+  const { kind, itemId, content, ...cardFields } = element;
+  if (kind !== 'card') return addElements(database, sheetId, [element]);
+  if (itemId !== null) return addCard(database, { ...cardFields, sheetId, itemId });
+  // A card without an item holds the title of its new to-do in `content`.
+  return createCardWithTodo(database, { ...cardFields, sheetId, title: content.text ?? '' });
 }
 
 export function createCanvasWriter(
@@ -34,14 +47,9 @@ export function createCanvasWriter(
   }
 
   function saveNewElement(element: VisibleElement): Promise<boolean> {
-    // A card without an item holds the title of its new to-do in `content`.
-    const { kind, itemId, content, ...cardFields } = element;
     return runOptimisticEdit(
       (elements) => includeElement(elements, element),
-      (database) =>
-        kind === 'card' && itemId === null
-          ? createCardWithTodo(database, { ...cardFields, sheetId, title: content.text ?? '' })
-          : addElements(database, sheetId, [element]),
+      (database) => createElement(database, sheetId, element),
     );
   }
 

@@ -1,6 +1,7 @@
 import { isCompletableType } from '@dayleaf/core';
 import { normalizeTableRows } from '@dayleaf/core/board';
 import type { CardItem, VisibleElement } from '@/features/boards/boardView';
+import { getCardItem } from '@/repositories/sheetContent';
 import type { TableCell } from '@/services/commands/canvasElements';
 import { completeItem, reopenItem } from '@/services/commands/items';
 import { playLightHaptic } from '@/shared/utils/haptics';
@@ -11,13 +12,6 @@ import type { TapTarget } from '../utils/hitTesting';
 import { getNextCell } from '../utils/tableEdits';
 import { addSibling } from './createActions';
 import { editTableCell, getActiveCell } from './tableActions';
-
-export function findCardItem(
-  { itemsById }: Canvas,
-  { itemId }: VisibleElement,
-): CardItem | undefined {
-  return itemId === null ? undefined : itemsById[itemId];
-}
 
 export function toggleItemDone({ editing }: EditableCanvas, { id, status }: CardItem): void {
   playLightHaptic();
@@ -56,7 +50,7 @@ export function submitTextEdit(canvas: EditableCanvas, node: CanvasNode): void {
 function handleEditingTap(canvas: EditableCanvas, { node, part, cell }: TapTarget): void {
   const { editing, textEditor } = canvas;
   const { element } = node;
-  const item = findCardItem(canvas, element);
+  const item = getCardItem(element, canvas.itemsById);
   if (part === 'checkbox' && item && isCompletableType(item.type))
     return toggleItemDone(canvas, item);
   // A section can fill the view, so its background clears a selection as the empty canvas does.

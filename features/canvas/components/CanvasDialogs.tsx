@@ -1,3 +1,4 @@
+import { getCanvasColorName } from '@dayleaf/core/appearance';
 import type { ReactElement } from 'react';
 import { DrawingEditorModal } from '@/features/drawing/components/DrawingEditorModal';
 import { OptionSheet, type Option } from '@/shared/components/OptionSheet';
@@ -5,7 +6,6 @@ import { listContainers, moveToContainer } from '../actions/barActions';
 import { saveDrawing } from '../actions/createActions';
 import type { CanvasNode } from '../canvasTypes';
 import type { EditableCanvas } from '../hooks/useCanvas';
-import { getColorName } from '../utils/elementColors';
 import { ELEMENT_KINDS, getElementTitle } from '../utils/elementKinds';
 import { findNode } from '../utils/scene';
 import { ColorSheet } from './ColorSheet';
@@ -29,7 +29,7 @@ export function CanvasDialogs({ canvas, activeNode }: CanvasDialogsProps): React
     <>
       <ColorSheet
         isOpen={dialog?.type === 'color'}
-        selectedName={node && getColorName(node)}
+        selectedName={node && getCanvasColorName(node)}
         onSelect={(color) =>
           node && writer.saveChanges([{ id: node.element.id, content: { color } }])
         }

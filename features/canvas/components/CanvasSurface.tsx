@@ -15,15 +15,20 @@ import { readViewport } from '../hooks/useViewport';
 import { createDragTarget, findTapTarget } from '../utils/hitTesting';
 import { selectMountedNodes } from '../utils/mountedNodes';
 import { DotGrid } from './DotGrid';
-import { DragIndicator } from './DragIndicator';
+import { DragIndicator, DrawerDropIndicator } from './DragIndicator';
 import { ElementLayer } from './ElementLayer';
 import { PlaceholderLayer } from './PlaceholderLayer';
+
+interface CanvasSurfaceProps extends Pick<BoardViewProps, 'matches' | 'drawerDropPoint'> {
+  canvas: Canvas;
+}
 
 /** Draws the elements near the viewport, and takes every touch on them. */
 export function CanvasSurface({
   canvas,
   matches,
-}: { canvas: Canvas } & Pick<BoardViewProps, 'matches'>): ReactElement {
+  drawerDropPoint,
+}: CanvasSurfaceProps): ReactElement {
   const { scene, editing, dragSession, viewFrame } = canvas;
   const { sharedViewport, mountedArea, reportViewport } = canvas.viewport;
   const drag = useDragTracker(sharedViewport, viewFrame, dragSession !== null);
@@ -63,17 +68,15 @@ export function CanvasSurface({
   const Layer = showsPlaceholders ? PlaceholderLayer : ElementLayer;
   return (
     <GestureDetector gesture={gesture}>
-      <View
-        collapsable={false}
-        // The default action of a tap would take focus from the editor that the tap has just opened.
-        onTouchEnd={(event) => event.cancelable && event.preventDefault()}
-        style={styles.surface}
-      >
+      <View testID="canvas-surface" collapsable={false} style={styles.surface}>
         <DotGrid viewport={sharedViewport} viewSize={viewFrame} />
         <Animated.View style={[styles.content, contentStyle]}>
           <Layer canvas={canvas} nodes={nodes} drag={drag} matches={matches} />
           {dragSession && (
             <DragIndicator session={dragSession} drag={drag} scale={sharedViewport.scale} />
+          )}
+          {drawerDropPoint && (
+            <DrawerDropIndicator canvas={canvas} nodes={nodes} dropPoint={drawerDropPoint} />
           )}
         </Animated.View>
       </View>

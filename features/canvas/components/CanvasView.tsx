@@ -1,12 +1,12 @@
 import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { BOARD_TOOLBAR_CLEARANCE, type BoardViewProps } from '@/features/boards/boardView';
+import { useViewFrame } from '@/features/boards/hooks/useViewFrame';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { addElement } from '../actions/createActions';
 import type { CanvasNode } from '../canvasTypes';
 import { useBoardViewHandle } from '../hooks/useBoardViewHandle';
 import { isEditable, useCanvas, type Canvas } from '../hooks/useCanvas';
-import { useViewFrame } from '../hooks/useViewFrame';
 import { findNode } from '../utils/scene';
 import { CanvasDialogs } from './CanvasDialogs';
 import { CanvasSurface } from './CanvasSurface';
@@ -51,7 +51,11 @@ export function CanvasView({ ref, ...props }: BoardViewProps): ReactElement {
 
   return (
     <View ref={viewRef} testID="canvas-view" onLayout={measureView} style={styles.view}>
-      <CanvasSurface canvas={canvas} matches={props.matches} />
+      <CanvasSurface
+        canvas={canvas}
+        matches={props.matches}
+        drawerDropPoint={props.drawerDropPoint}
+      />
       {isEmpty && <EmptyCanvas canvas={canvas} />}
       {!isEmpty && !activeNode && !isDragging && <ViewportControls canvas={canvas} />}
       {isEditable(canvas) && (

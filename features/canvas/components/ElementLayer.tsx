@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 import type { BoardViewProps } from '@/features/boards/boardView';
+import { getCardItem } from '@/repositories/sheetContent';
 import { runAccessibilityAction } from '../actions/accessibilityActions';
 import { getActiveCell } from '../actions/tableActions';
-import { findCardItem } from '../actions/tapActions';
 import type { CanvasNode } from '../canvasTypes';
 import type { Canvas } from '../hooks/useCanvas';
 import type { DragState } from '../hooks/useDragTracker';
@@ -54,7 +54,7 @@ export function ElementLayer({ canvas, nodes, drag, matches }: LayerProps): Reac
         key={element.id}
         face={{
           node,
-          item: findCardItem(canvas, element),
+          item: getCardItem(element, canvas.itemsById),
           isEditable: editing !== null,
           isSelected,
           isEditingText,

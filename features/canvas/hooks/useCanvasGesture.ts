@@ -43,6 +43,7 @@ export function useCanvasGesture({
   const targets = useSharedValue(dragTargets);
   const touchDownPointer = useSharedValue({ x: 0, y: 0 });
   const pinchCenter = useSharedValue({ x: 0, y: 0 });
+  const hasPinched = useSharedValue(false);
   useEffect(() => targets.set(dragTargets), [targets, dragTargets]);
 
   const startDrag = (isHeld: boolean): void => {
@@ -87,6 +88,7 @@ export function useCanvasGesture({
       cancelAnimation(viewport.y);
       cancelAnimation(viewport.scale);
       touchDownPointer.set({ x, y });
+      hasPinched.set(false);
       drag.set({ ...drag.get(), mode: 'idle' });
     })
     .onChange(({ x, y, changeX, changeY, numberOfPointers }) => {
@@ -107,7 +109,8 @@ export function useCanvasGesture({
         // After a long press that never moved, the pan ends without having been active.
         const isStationary = state.offset.x === 0 && state.offset.y === 0;
         scheduleOnRN(onDragEnd, isCompleted || isStationary ? state : null);
-      } else if (isCompleted) {
+      } else if (isCompleted && !hasPinched.get()) {
+        // Android reports one finger's velocity, which after a pinch would fling the canvas away.
         startMomentum(viewport.x, velocityX);
         startMomentum(viewport.y, velocityY);
       }
@@ -123,6 +126,7 @@ export function useCanvasGesture({
     .onChange(({ scaleChange, numberOfPointers }) => {
       'worklet';
       if (numberOfPointers < 2) return;
+      hasPinched.set(true);
       switchToPan();
       const zoomed = zoomViewport(readViewport(viewport), pinchCenter.get(), scaleChange);
       viewport.x.set(zoomed.x);

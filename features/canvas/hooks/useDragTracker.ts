@@ -1,12 +1,10 @@
 import type { Point, Size } from '@dayleaf/core/board';
-import { useEffect } from 'react';
-import { useFrameCallback, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { useFrameStep } from '@/features/boards/hooks/useFrameStep';
 import type { DragMode } from '../utils/hitTesting';
 import { getAutoPanVelocity, toCanvasPoint } from '../utils/viewport';
 import { readViewport, type SharedViewport } from './useViewport';
 
-/** A stalled frame must not make the canvas jump. */
-const MAX_FRAME_MS = 50;
 const ORIGIN = { x: 0, y: 0 };
 
 export interface DragState {
@@ -54,17 +52,15 @@ export function useDragTracker(
     offset: ORIGIN,
   });
 
-  const autoPan = useFrameCallback(({ timeSincePreviousFrame }) => {
+  useFrameStep(isDragging, (seconds) => {
     'worklet';
     const { mode, pointer, startPointer } = drag.get();
     const velocity = getAutoPanVelocity(pointer, startPointer, viewSize);
     if (mode === 'idle' || mode === 'pan' || (velocity.x === 0 && velocity.y === 0)) return;
-    const seconds = Math.min(timeSincePreviousFrame ?? 0, MAX_FRAME_MS) / 1000;
     viewport.x.set(viewport.x.get() + velocity.x * seconds);
     viewport.y.set(viewport.y.get() + velocity.y * seconds);
     moveDragPointer(drag, viewport, pointer);
-  }, false);
-  useEffect(() => autoPan.setActive(isDragging), [autoPan, isDragging]);
+  });
 
   return drag;
 }

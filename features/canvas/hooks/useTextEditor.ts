@@ -1,6 +1,6 @@
-import { useEffect, useRef, useState } from 'react';
-import { AppState } from 'react-native';
+import { useRef, useState } from 'react';
 import type { VisibleElement } from '@/features/boards/boardView';
+import { useSaveOnExit } from '@/features/boards/hooks/useSaveOnExit';
 import { getContentText, type TableCell } from '@/services/commands/canvasElements';
 import { useBackButton } from '@/shared/hooks/useBackButton';
 import type { TextEdit } from '../canvasTypes';
@@ -35,15 +35,7 @@ export function useTextEditor(saveText: (textEdit: TextEdit) => Promise<boolean>
   });
 
   useBackButton(textEdit !== null, finishEdit);
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state !== 'active') finishEdit();
-    });
-    return () => {
-      subscription.remove();
-      finishEdit();
-    };
-  }, [finishEdit]);
+  useSaveOnExit(finishEdit);
 
   return {
     textEdit,

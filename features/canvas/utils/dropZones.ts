@@ -1,6 +1,7 @@
 import { canContain, COLLECTION_METRICS, expandFrame, type Frame } from '@dayleaf/core/board';
 import type { CanvasNode } from '../canvasTypes';
-import { isMindBranch } from './elementKinds';
+import { buildElement, isMindBranch } from './elementKinds';
+import { createScene } from './scene';
 import type { MovingSet } from './selection';
 
 const INSERTION_LINE_HEIGHT = 4;
@@ -53,4 +54,10 @@ export function listDropZones(
     const frame = kind === 'mindNode' ? expandFrame(node.frame, MIND_NODE_DROP_MARGIN) : node.frame;
     return [{ frame, highlight: frame, parentId: id }];
   });
+}
+
+/** Returns the areas that accept a card that is not on the canvas yet. */
+export function listNewCardZones(nodes: readonly CanvasNode[]): DropZone[] {
+  const roots = createScene([buildElement('card')]).nodes;
+  return listDropZones(nodes, { roots, elementIds: new Set() });
 }

@@ -1,9 +1,8 @@
+import { getCanvasColorName } from '@dayleaf/core/appearance';
 import {
-  CANVAS_COLOR_NAMES,
   CanvasColors,
   STICKY_INK_COLOR,
   STICKY_PLACEHOLDER_COLOR,
-  type CanvasColorName,
 } from '@/shared/constants/canvasColors';
 import { Colors, type ColorScheme } from '@/shared/constants/colors';
 import type { CanvasNode } from '../canvasTypes';
@@ -17,14 +16,8 @@ export interface ElementColors {
   stroke: string;
 }
 
-/** A name that this version does not know falls back to the default of the element's kind. */
-export function getColorName({ element, color }: CanvasNode): CanvasColorName {
-  const defaultName = element.kind === 'sticky' ? 'yellow' : 'green';
-  return CANVAS_COLOR_NAMES.find((name) => name === color) ?? defaultName;
-}
-
 export function getElementColors(node: CanvasNode, colorScheme: ColorScheme): ElementColors {
-  const { paper, tint, stroke } = CanvasColors[colorScheme][getColorName(node)];
+  const { paper, tint, stroke } = CanvasColors[colorScheme][getCanvasColorName(node)];
   const { surface, textPrimary, textSecondary } = Colors[colorScheme];
   const { kind } = node.element;
   if (kind === 'sticky')

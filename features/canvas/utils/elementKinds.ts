@@ -1,6 +1,7 @@
 import { createId } from '@dayleaf/core';
-import type { Size } from '@dayleaf/core/board';
+import type { Point, Size } from '@dayleaf/core/board';
 import type { VisibleElement } from '@/features/boards/boardView';
+import { CARD_SIZE } from '@/services/commands/cards';
 import type { ElementKind } from '@/shared/api/generated';
 import type { CanvasNode } from '../canvasTypes';
 
@@ -22,7 +23,7 @@ export const ELEMENT_KINDS: Record<ElementKind, KindDefinition> = {
   card: {
     label: 'Card',
     placeholder: 'New to-do',
-    initialSize: { w: 180, h: 84 },
+    initialSize: CARD_SIZE,
     minSize: { w: 120, h: 48 },
   },
   sticky: {
@@ -78,11 +79,7 @@ export function getMinSize(node: CanvasNode): MinSize | null {
   return collapsed || isCollectionEntry(node) ? null : ELEMENT_KINDS[kind].minSize;
 }
 
-export function getResizedSize(
-  size: Size,
-  offset: { x: number; y: number },
-  minSize: MinSize,
-): Size {
+export function getResizedSize(size: Size, offset: Point, minSize: MinSize): Size {
   'worklet';
   return {
     w: Math.max(minSize.w, Math.round(size.w + offset.x)),

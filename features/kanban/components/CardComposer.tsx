@@ -1,4 +1,6 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { MAX_TITLE_LENGTH } from '@dayleaf/core';
+import { useState, type ReactElement } from 'react';
+import { useSaveOnExit } from '@/features/boards/hooks/useSaveOnExit';
 import { Icon } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
 import { TextInput } from '@/shared/components/TextField';
@@ -15,7 +17,7 @@ interface CardComposerProps {
   onAddCard(title: string): Promise<boolean>;
 }
 
-/** Return adds the card and stays ready for the next. Leaving the field, or the board, also adds it. */
+/** Return adds the card and stays ready for the next. Leaving the field, the board or the app also adds it. */
 export function CardComposer({
   columnName,
   isOpen,
@@ -36,8 +38,7 @@ export function CardComposer({
     void submitTitle();
   }
 
-  const submitOnUnmount = useEffectEvent(submitTitle);
-  useEffect(() => () => void submitOnUnmount(), []);
+  useSaveOnExit(submitTitle);
 
   if (!isOpen && title === '') {
     return (
@@ -59,6 +60,7 @@ export function CardComposer({
       placeholder="What needs doing?"
       variant="bodyMedium"
       value={title}
+      maxLength={MAX_TITLE_LENGTH}
       autoFocus
       enterKeyHint="done"
       blurOnSubmit={false}

@@ -2,10 +2,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { BoardEditing, CardItem } from '@/features/boards/boardView';
 import { CardFace } from '@/features/boards/components/CardFace';
-import { Icon } from '@/shared/components/Icon';
+import { CheckRing } from '@/features/boards/components/CheckRing';
+import { listCardBadges } from '@/features/boards/utils/cardBadges';
 import { Touchable } from '@/shared/components/Touchable';
 import { Radius, Spacing } from '@/shared/constants/layout';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
+import { useToday } from '@/shared/hooks/useToday';
 import type { DragState } from '../hooks/useDragState';
 
 const MENU_ACTIONS = [{ name: 'openMenu', label: 'Move, copy or delete' }];
@@ -30,10 +32,13 @@ export function KanbanCard({
   dragPhase,
 }: KanbanCardProps): ReactElement {
   const styles = useStyles();
+  const { today, timeZone } = useToday();
   if (!editing) return <CardFace item={item} />;
 
   const { isSelecting, selectedIds, toggleSelected, openItem, openElementMenu } = editing;
   const isSelected = selectedIds.has(cardId);
+  // The label hides the card's own text from a screen reader.
+  const details = listCardBadges(item, today, timeZone).map(({ label }) => label);
 
   function handlePress(): void {
     // The release of a drag is not a tap.
@@ -47,6 +52,7 @@ export function KanbanCard({
       role={isSelecting ? 'checkbox' : 'button'}
       aria-label={item.title}
       aria-checked={isSelecting ? isSelected : undefined}
+      accessibilityValue={{ text: details.join(', ') }}
       accessibilityHint={isGrouped ? 'In a group' : undefined}
       accessibilityActions={MENU_ACTIONS}
       onAccessibilityAction={() => openElementMenu(cardId)}
@@ -57,11 +63,7 @@ export function KanbanCard({
       {(isSelected || isActiveMatch) && (
         <View style={[styles.outline, isSelected && styles.selectedOutline]} />
       )}
-      {isSelecting && (
-        <View style={[styles.checkMark, isSelected && styles.selectedCheckMark]}>
-          {isSelected && <Icon name="check" size={14} color="onPrimary" />}
-        </View>
-      )}
+      {isSelecting && <CheckRing isChecked={isSelected} style={styles.checkMark} />}
     </Touchable>
   );
 }
@@ -86,17 +88,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomRightRadius: Radius.sm,
     backgroundColor: colors.eventAccent,
   },
-  checkMark: {
-    position: 'absolute',
-    top: 13,
-    right: Spacing.md,
-    width: 22,
-    height: 22,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: Radius.pill,
-    borderWidth: 1.5,
-    borderColor: colors.controlBorder,
-  },
-  selectedCheckMark: { borderColor: colors.primary, backgroundColor: colors.primary },
+  checkMark: { position: 'absolute', top: 13, right: Spacing.md },
 }));

@@ -1,5 +1,3 @@
-import { createId } from '@dayleaf/core';
-import type { Point } from '@dayleaf/core/board';
 import { useImperativeHandle, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -8,32 +6,32 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BOARD_TOOLBAR_CLEARANCE, type BoardViewProps } from '@/features/boards/boardView';
 import { DashedButton } from '@/features/boards/components/DashedButton';
-import { addCard, moveCard } from '@/services/commands/cards';
+import { useViewFrame } from '@/features/boards/hooks/useViewFrame';
 import { addColumn } from '@/services/commands/columns';
 import { Chip, ChipRow } from '@/shared/components/Chip';
 import { TextPromptSheet } from '@/shared/components/TextPromptSheet';
 import { GUTTER, Spacing } from '@/shared/constants/layout';
+import { useTargetSheet } from '@/shared/hooks/useTargetSheet';
 import { useBoardScroll } from '../hooks/useBoardScroll';
 import { useCardMoves } from '../hooks/useCardMoves';
 import type { RevealRequest } from '../hooks/useColumnList';
 import { useDragGesture } from '../hooks/useDragGesture';
-import { getDropSlot, useDragState } from '../hooks/useDragState';
+import { useDragState } from '../hooks/useDragState';
+import { useDrawerDrop } from '../hooks/useDrawerDrop';
 import { COLUMN_GAP, COLUMN_STRIDE } from '../utils/dragGeometry';
 import { ColumnMenu } from './ColumnMenu';
 import { LiftedCard } from './DragFeedback';
 import { KanbanColumn } from './KanbanColumn';
 
 export function KanbanView({ ref, ...props }: BoardViewProps): ReactElement {
-  const { sheet, matches, editing, isSorted } = props;
+  const { sheet, matches, editing } = props;
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const viewportRef = useRef<View>(null);
+  const { viewFrame, measureView } = useViewFrame(viewportRef);
   const [revealRequest, setRevealRequest] = useState<RevealRequest | null>(null);
   const [composingColumnId, setComposingColumnId] = useState<string | null>(null);
-  const [menu, setMenu] = useState<{ columnId: string | null; isOpen: boolean }>({
-    columnId: null,
-    isOpen: false,
-  });
+  const columnMenu = useTargetSheet<string>();
   const [isAddingColumn, setIsAddingColumn] = useState(false);
 
   const state = useDragState();
@@ -41,11 +39,20 @@ export function KanbanView({ ref, ...props }: BoardViewProps): ReactElement {
   const { scrollRef, handleScroll, handleContentSizeChange, activeColumnIndex, revealColumn } =
     useBoardScroll(state, props);
   const activeColumn = columns[activeColumnIndex] ?? columns.at(-1);
+  const revealCard = (cardId: string): void => setRevealRequest({ cardId });
+  const { isHovering, dropItem } = useDrawerDrop(props, {
+    state,
+    columns,
+    viewportOrigin: viewFrame,
+    revealCard,
+    revealColumn,
+  });
+  const isDragging = lift !== null || isHovering;
   const dragGesture = useDragGesture({
     state,
     columnCount: columns.length,
     isEnabled: editing !== null,
-    isDragging: lift !== null,
+    isDragging,
     onLift: liftCard,
     onDrop: (result) => {
       dropCard(result);
@@ -53,35 +60,9 @@ export function KanbanView({ ref, ...props }: BoardViewProps): ReactElement {
     },
   });
 
-  function addCardAt(itemId: string, point: Point): void {
-    const { columnIndex, cardIndex } = getDropSlot(state, point, columns.length, null);
-    const column = columns[columnIndex];
-    if (!column) return;
-    const nextCardId = isSorted ? undefined : (column.cards[cardIndex]?.element.id ?? null);
-    revealColumn(columnIndex);
-    void editing?.runEdit(async (database) => {
-      const card = await addCard(database, { sheetId: sheet.id, itemId });
-      await moveCard(database, { cardId: card.id, columnId: column.id, nextCardId });
-    });
-  }
-
-  function addCardInOwnColumn(itemId: string): void {
-    const cardId = createId();
-    setRevealRequest({ cardId });
-    void editing?.runEdit((database) =>
-      addCard(database, { id: cardId, sheetId: sheet.id, itemId }),
-    );
-  }
-
   useImperativeHandle(ref, () => ({
-    revealElement: (cardId) => setRevealRequest({ cardId }),
-    dropItem: (itemId, windowPoint) => {
-      if (windowPoint)
-        viewportRef.current?.measureInWindow((x, y) =>
-          addCardAt(itemId, { x: windowPoint.x - x, y: windowPoint.y - y }),
-        );
-      else addCardInOwnColumn(itemId);
-    },
+    revealElement: revealCard,
+    dropItem,
     addElement: () => {
       // A card added to the last column would be done at once.
       const columnIndex = activeColumnIndex < columns.length - 1 ? activeColumnIndex : 0;
@@ -119,9 +100,10 @@ export function KanbanView({ ref, ...props }: BoardViewProps): ReactElement {
           ref={viewportRef}
           collapsable={false}
           style={styles.fill}
-          onLayout={({ nativeEvent: { layout } }) =>
-            state.viewportSize.set({ w: layout.width, h: layout.height })
-          }
+          onLayout={({ nativeEvent: { layout } }) => {
+            state.viewportSize.set({ w: layout.width, h: layout.height });
+            measureView();
+          }}
         >
           <Animated.ScrollView
             ref={scrollRef}
@@ -142,13 +124,13 @@ export function KanbanView({ ref, ...props }: BoardViewProps): ReactElement {
                 columnIndex={columnIndex}
                 isLast={columnIndex === columns.length - 1}
                 state={state}
-                isDragging={lift !== null}
+                isDragging={isDragging}
                 dropCount={dropCounts[columnIndex] ?? 0}
                 revealRequest={revealRequest}
                 isComposing={column.id === composingColumnId}
                 onReveal={revealColumn}
                 onComposingChange={handleComposingChange}
-                onOpenMenu={(columnId) => setMenu({ columnId, isOpen: true })}
+                onOpenMenu={columnMenu.open}
                 editing={editing}
                 matches={matches}
               />
@@ -167,8 +149,9 @@ export function KanbanView({ ref, ...props }: BoardViewProps): ReactElement {
       {editing && (
         <>
           <ColumnMenu
-            {...menu}
-            onClose={() => setMenu({ ...menu, isOpen: false })}
+            isOpen={columnMenu.isOpen}
+            onClose={columnMenu.close}
+            columnId={columnMenu.target}
             sheetId={sheet.id}
             columns={columns}
             runEdit={editing.runEdit}

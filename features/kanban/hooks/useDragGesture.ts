@@ -1,22 +1,20 @@
-import { useEffect } from 'react';
 import type { PanGesture } from 'react-native-gesture-handler';
-import { useFrameCallback, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useFrameStep } from '@/features/boards/hooks/useFrameStep';
 import { createLongPressDrag } from '@/features/boards/utils/longPressDrag';
 import { FADE_DURATION_MS } from '@/shared/constants/motion';
 import type { CardSlot } from '../utils/dragGeometry';
 import {
   advanceAutoScroll,
   findCardSlot,
-  getDropSlot,
   getPlaceholderPosition,
+  updateDropTarget,
   type DragState,
 } from './useDragState';
 
 /** A finger that stays within this distance has pressed the card, not moved it. */
 const MOVE_THRESHOLD = 8;
-/** Keeps a stalled frame from making the auto-scroll jump. */
-const MAX_FRAME_DURATION_MS = 50;
 const TIMING = { duration: FADE_DURATION_MS };
 
 export interface DragResult {
@@ -47,24 +45,12 @@ export function useDragGesture({
   onLift,
   onDrop,
 }: DragGestureOptions): PanGesture {
-  const pointer = useSharedValue({ x: 0, y: 0 });
   const grabOffset = useSharedValue({ x: 0, y: 0 });
 
-  const updateTarget = (): void => {
+  useFrameStep(isDragging, (seconds) => {
     'worklet';
-    const { columnIndex, cardIndex } = state.target.get();
-    const slot = getDropSlot(state, pointer.get(), columnCount, state.source.get());
-    if (slot.columnIndex !== columnIndex || slot.cardIndex !== cardIndex) state.target.set(slot);
-  };
-
-  const autoScroll = useFrameCallback(({ timeSincePreviousFrame }) => {
-    'worklet';
-    if (state.phase.get() !== 'moving') return;
-    const seconds = Math.min(timeSincePreviousFrame ?? 0, MAX_FRAME_DURATION_MS) / 1000;
-    advanceAutoScroll(state, pointer.get(), columnCount, seconds);
-    updateTarget();
-  }, false);
-  useEffect(() => autoScroll.setActive(isDragging), [autoScroll, isDragging]);
+    advanceAutoScroll(state, columnCount, seconds);
+  });
 
   return createLongPressDrag()
     .enabled(isEnabled)
@@ -89,10 +75,10 @@ export function useDragGesture({
     .onUpdate(({ x, y, translationX, translationY }) => {
       'worklet';
       if (state.phase.get() === 'idle') return;
-      pointer.set({ x, y });
+      state.pointer.set({ x, y });
       state.cardPosition.set({ x: x - grabOffset.get().x, y: y - grabOffset.get().y });
       if (Math.hypot(translationX, translationY) > MOVE_THRESHOLD) state.phase.set('moving');
-      if (state.phase.get() === 'moving') updateTarget();
+      if (state.phase.get() === 'moving') updateDropTarget(state, columnCount);
     })
     .onEnd((_event, isReleased) => {
       'worklet';

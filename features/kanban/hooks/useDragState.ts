@@ -29,6 +29,7 @@ export interface DragState {
   /** Where the card of the current or last drag came from, and where it would land. */
   source: SharedValue<LiftedSlot>;
   target: SharedValue<CardSlot>;
+  pointer: SharedValue<Point>;
   /** The top-left corner of the lifted card. */
   cardPosition: SharedValue<Point>;
   /** Runs from 0, when the card lies in its column, to 1. */
@@ -44,6 +45,7 @@ export function useDragState(): DragState {
     cardEdges: useSharedValue<Record<number, number[]>>({}),
     source: useSharedValue({ columnIndex: -1, cardIndex: -1, height: 0 }),
     target: useSharedValue({ columnIndex: -1, cardIndex: -1 }),
+    pointer: useSharedValue({ x: 0, y: 0 }),
     cardPosition: useSharedValue({ x: 0, y: 0 }),
     liftProgress: useSharedValue(0),
     phase: useSharedValue<DragPhase>('idle'),
@@ -92,17 +94,24 @@ export function findCardSlot(
   };
 }
 
-/** `source` is null for a card that is not on the board yet. */
 export function getDropSlot(
   state: DragState,
   point: Point,
   columnCount: number,
-  source: CardSlot | null,
+  source: CardSlot,
 ): CardSlot {
   'worklet';
   const { columnIndex, cardEdges, contentY } = locatePoint(state, point, columnCount);
-  const liftedIndex = source?.columnIndex === columnIndex ? source.cardIndex : -1;
+  const liftedIndex = source.columnIndex === columnIndex ? source.cardIndex : -1;
   return { columnIndex, cardIndex: getInsertionIndex(cardEdges, contentY, liftedIndex) };
+}
+
+/** Moves `state.target` to the slot under the finger. */
+export function updateDropTarget(state: DragState, columnCount: number): void {
+  'worklet';
+  const { columnIndex, cardIndex } = state.target.get();
+  const slot = getDropSlot(state, state.pointer.get(), columnCount, state.source.get());
+  if (slot.columnIndex !== columnIndex || slot.cardIndex !== cardIndex) state.target.set(slot);
 }
 
 export function getPlaceholderPosition(state: DragState): Point {
@@ -119,14 +128,11 @@ export function getPlaceholderPosition(state: DragState): Point {
   };
 }
 
-/** Scrolls the board, and the column under the finger, while `point` is near an edge. */
-export function advanceAutoScroll(
-  state: DragState,
-  point: Point,
-  columnCount: number,
-  seconds: number,
-): void {
+/** Scrolls the board, and the column under the finger, while the finger is near an edge. */
+export function advanceAutoScroll(state: DragState, columnCount: number, seconds: number): void {
   'worklet';
+  if (state.phase.get() !== 'moving') return;
+  const point = state.pointer.get();
   const { w, h } = state.viewportSize.get();
   const scrollX = state.scrollX.get();
   const maxScrollX = Math.max(scrollX, getColumnLeft(columnCount) - COLUMN_GAP + GUTTER - w);
@@ -142,4 +148,5 @@ export function advanceAutoScroll(
   const distanceY = getAutoScrollSpeed(point.y - COLUMN_HEADER_HEIGHT, listHeight) * seconds;
   const newScrollY = clamp(scrollY + distanceY, 0, Math.max(scrollY, contentHeight - listHeight));
   if (newScrollY !== scrollY) setScrollY(state, columnIndex, newScrollY);
+  updateDropTarget(state, columnCount);
 }

@@ -6,12 +6,17 @@ import { StackHeader } from '@/shared/components/Header';
 import { QueryView, type QueryState } from '@/shared/components/QueryView';
 import { Screen } from '@/shared/components/Screen';
 
+const MESSAGES = {
+  project: 'It may be in Trash, handed over to someone else, or not on this phone yet.',
+  folder: 'It may be in Trash, or not on this phone yet.',
+};
+
 /** The screen of a project or folder that is loading, cannot be read or is not in the notebook. */
 export function MissingContainer({
   noun,
   query,
 }: {
-  noun: 'project' | 'folder';
+  noun: keyof typeof MESSAGES;
   query: QueryState<unknown>;
 }): ReactElement {
   const navigation = useNavigation();
@@ -24,7 +29,7 @@ export function MissingContainer({
             <EmptyState
               icon="folder"
               title={`This ${noun} isn't here`}
-              message="It may be in Trash, or not on this phone yet."
+              message={MESSAGES[noun]}
               action={{ label: 'Open Trash', onPress: () => navigation.navigate('Trash') }}
             />
           )}

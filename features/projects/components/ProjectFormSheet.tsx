@@ -1,15 +1,15 @@
 import { MAX_TITLE_LENGTH } from '@dayleaf/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement, ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import type { ProjectColor } from '@/shared/api/generated';
 import { BottomSheet, SheetBody, type SheetVisibility } from '@/shared/components/BottomSheet';
 import { Button } from '@/shared/components/Button';
+import { FormTextField } from '@/shared/components/FormTextField';
 import { Icon } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
-import { TextField } from '@/shared/components/TextField';
 import { Touchable } from '@/shared/components/Touchable';
 import { MIN_TOUCH_TARGET, Radius, Spacing } from '@/shared/constants/layout';
 import { PROJECT_COLORS, PROJECT_SHADES } from '@/shared/constants/projectColors';
@@ -78,32 +78,26 @@ function ProjectForm({
     resolver: zodResolver(projectFormSchema),
     defaultValues: initialValues,
   });
-  const title = useController({ control, name: 'title' });
   const color = useController({ control, name: 'color' });
+  const { isSubmitting } = useFormState({ control });
   const submitForm = handleSubmit(async (values) => {
     if (await onSubmit(values)) onClose();
   });
 
   return (
     <SheetBody>
-      <TextField
+      <FormTextField
+        control={control}
+        name="title"
         label="Title"
         placeholder="A trip, a goal, a piece of work"
-        value={title.field.value}
-        error={title.fieldState.error?.message}
         autoFocus
         enterKeyHint="done"
-        onChangeText={title.field.onChange}
         onSubmitEditing={() => submitForm()}
       />
       <ColorPicker selectedColor={color.field.value} onSelect={color.field.onChange} />
       {children}
-      <Button
-        label={submitLabel}
-        size="large"
-        isLoading={title.formState.isSubmitting}
-        onPress={submitForm}
-      />
+      <Button label={submitLabel} size="large" isLoading={isSubmitting} onPress={submitForm} />
     </SheetBody>
   );
 }

@@ -1,11 +1,12 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ProjectTree } from '@/repositories/projectTree';
 import type { Folder, Project } from '@/shared/api/generated';
 import { GUTTER, Spacing } from '@/shared/constants/layout';
 import { useContentWidth } from '@/shared/hooks/useContentWidth';
+import { useTargetSheet } from '@/shared/hooks/useTargetSheet';
 import { splitIntoChunks } from '@/shared/utils/collections';
 import { countProjects, getFolderContents, type FolderContents } from '../utils/folderContents';
 import { FolderMenu } from './FolderMenu';
@@ -41,13 +42,10 @@ export function ProjectGrid({
       (MIN_CARD_WIDTH * (fontScale >= LARGE_FONT_SCALE ? fontScale : 1)),
   );
   const columnCount = Math.max(1, Math.min(MAX_COLUMN_COUNT, fittingCount));
-  const [menu, setMenu] = useState({ entityId: '', isOpen: false });
-  const menuVisibility = {
-    isOpen: menu.isOpen,
-    onClose: () => setMenu({ ...menu, isOpen: false }),
-  };
-  const menuFolder = tree.folders.find(({ id }) => id === menu.entityId);
-  const menuProject = tree.projects.find(({ id }) => id === menu.entityId);
+  const menu = useTargetSheet<string>();
+  const menuVisibility = { isOpen: menu.isOpen, onClose: menu.close };
+  const menuFolder = tree.folders.find(({ id }) => id === menu.target);
+  const menuProject = tree.projects.find(({ id }) => id === menu.target);
 
   function renderFolder({ id, name }: Folder): ReactElement {
     return (
@@ -55,7 +53,7 @@ export function ProjectGrid({
         name={name}
         projectCount={countProjects(tree, getFolderContents(tree, id))}
         onOpen={() => navigation.dispatch(StackActions.push('Folder', { folderId: id }))}
-        onOpenMenu={() => setMenu({ entityId: id, isOpen: true })}
+        onOpenMenu={() => menu.open(id)}
       />
     );
   }
@@ -70,7 +68,7 @@ export function ProjectGrid({
               <ProjectCard
                 project={project}
                 onOpen={() => navigation.navigate('Project', { projectId: project.id })}
-                onOpenMenu={() => setMenu({ entityId: project.id, isOpen: true })}
+                onOpenMenu={() => menu.open(project.id)}
               />
             )}
           </View>

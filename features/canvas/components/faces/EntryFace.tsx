@@ -1,9 +1,10 @@
 import { isCompletableType } from '@dayleaf/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { CheckRing } from '@/features/boards/components/CheckRing';
 import { Icon } from '@/shared/components/Icon';
 import { ITEM_TYPE_APPEARANCE } from '@/shared/constants/itemAppearance';
-import { MIN_TOUCH_TARGET, Radius, Spacing } from '@/shared/constants/layout';
+import { MIN_TOUCH_TARGET, Spacing } from '@/shared/constants/layout';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
 import { CanvasText, FaceControl, type FaceProps } from './FaceParts';
 
@@ -26,9 +27,7 @@ export function EntryFace({ face }: FaceProps): ReactElement {
           label={`Complete ${title}`}
           style={styles.leading}
         >
-          <View style={[styles.ring, isDone && styles.checkedRing]}>
-            {isDone && <Icon name="check" size={14} color="onPrimary" />}
-          </View>
+          <CheckRing isChecked={isDone} />
         </FaceControl>
       ) : (
         <View style={styles.leading}>
@@ -62,16 +61,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   leading: { width: MIN_TOUCH_TARGET - ROW_MARGIN, alignItems: 'center', justifyContent: 'center' },
-  ring: {
-    width: 22,
-    height: 22,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: Radius.pill,
-    borderWidth: 1.5,
-    borderColor: colors.controlBorder,
-  },
-  checkedRing: { borderColor: colors.primary, backgroundColor: colors.primary },
   body: { flex: 1, justifyContent: 'center', paddingRight: Spacing.sm },
   doneTitle: { textDecorationLine: 'line-through' },
 }));

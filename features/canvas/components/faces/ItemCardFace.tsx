@@ -19,6 +19,7 @@ export function ItemCardFace({ face }: FaceProps): ReactElement {
       {item && (
         <CardFace
           item={item}
+          allowFontScaling={false}
           maxTitleLineCount={countFittingTitleLines(h)}
           // The title comes first. The gap moves badges that would be cut in half out of the frame.
           style={[styles.content, getCardHeight(item.title, w) > h && { gap: h }]}
