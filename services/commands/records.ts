@@ -1,9 +1,9 @@
-import { getOrderBetween, type CalendarDate, type FieldValues } from '@dayleaf/core';
+import { createId, getOrderBetween, type CalendarDate, type FieldValues } from '@dayleaf/core';
 import type { Database } from '@/repositories/database';
 import { hasFieldValues, listRecordFields, listRecordIdsWithValue } from '@/repositories/records';
 import type { RecordEntry, RecordField } from '@/shared/api/generated';
 import { UserFacingError } from '@/shared/utils/UserFacingError';
-import { createEntity, deleteEntity, getEntity, updateEntity } from './entities';
+import { createEntity, deleteEntity, getEntity, updateEntities, updateEntity } from './entities';
 
 export type FieldDefinition = Pick<RecordField, 'name' | 'kind' | 'unit'>;
 
@@ -60,8 +60,8 @@ export function moveRecordField(
     // Neighbours share an order when two devices each added a field while offline.
     const fieldIds = otherFields.map((field) => field.id);
     fieldIds.splice(targetIndex, 0, fieldId);
-    for (const [index, id] of fieldIds.entries())
-      await updateEntity(transaction, 'recordField', id, { order: index });
+    const updates = fieldIds.map((entityId, index) => ({ entityId, fields: { order: index } }));
+    await updateEntities(transaction, 'recordField', updates);
   });
 }
 
@@ -71,19 +71,22 @@ export function deleteRecordField(database: Database, fieldId: string): Promise<
     const field = await getEntity(transaction, 'recordField', fieldId);
     await deleteEntity(transaction, 'recordField', fieldId);
     if (field.kind !== 'text') return;
-    for (const recordId of await listRecordIdsWithValue(transaction, fieldId))
-      await updateRecord(transaction, recordId, { values: { [fieldId]: null } });
+    const recordIds = await listRecordIdsWithValue(transaction, fieldId);
+    const fields: FieldValues = { values: { [fieldId]: null } };
+    const updates = recordIds.map((entityId) => ({ entityId, fields }));
+    await updateEntities(transaction, 'record', updates);
   });
 }
 
 export function createRecord(
   database: Database,
   { date, values }: Required<RecordChanges>,
+  id: string = createId(),
 ): Promise<RecordEntry> {
   const presentValues: RecordEntry['values'] = {};
   for (const [fieldId, value] of Object.entries(values))
     if (value !== null) presentValues[fieldId] = value;
-  return createEntity(database, 'record', { date, values: presentValues });
+  return createEntity(database, 'record', { id, date, values: presentValues });
 }
 
 /** Restores a record that another device deleted meanwhile, so that the edit is not lost. */

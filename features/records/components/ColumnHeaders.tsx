@@ -10,7 +10,7 @@ import { Touchable } from '@/shared/components/Touchable';
 import { Radius, Shadow, Spacing } from '@/shared/constants/layout';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
 import { playLightHaptic } from '@/shared/utils/haptics';
-import { formatFieldUnit } from '../utils/formatRecords';
+import { getFieldUnit } from '../utils/formatRecords';
 import type { TableLayout } from '../utils/tableLayout';
 
 const DRAG_DELAY_MS = 300;
@@ -22,6 +22,23 @@ interface ColumnHeadersProps {
   draggedFieldId: string | null;
   onChangeDraggedField(fieldId: string | null): void;
   onSelectField(field: RecordField): void;
+}
+
+function HeaderLabels({ field }: { field: RecordField }): ReactElement {
+  const unit = getFieldUnit(field);
+  const align = field.kind === 'text' ? undefined : 'center';
+  return (
+    <>
+      <Text variant="label" align={align} numberOfLines={1}>
+        {field.name}
+      </Text>
+      {unit !== '' && (
+        <Text variant="footnote" color="textSecondary" align={align} numberOfLines={1}>
+          {unit}
+        </Text>
+      )}
+    </>
+  );
 }
 
 /** A tap opens a field's menu; a long press lifts its header, to drag the column elsewhere. */
@@ -70,21 +87,7 @@ export function ColumnHeaders({
             { width, height: layout.headerHeight },
           ]}
         >
-          <Text
-            variant="label"
-            align={field.kind === 'text' ? undefined : 'center'}
-            numberOfLines={1}
-          >
-            {field.name}
-          </Text>
-          <Text
-            variant="footnote"
-            color="textSecondary"
-            align={field.kind === 'text' ? undefined : 'center'}
-            numberOfLines={1}
-          >
-            {formatFieldUnit(field)}
-          </Text>
+          <HeaderLabels field={field} />
         </Touchable>
       )}
     />

@@ -98,7 +98,7 @@ export function FieldChart({
             {amount}
           </Text>
           {unit !== '' && (
-            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.unit}>
               {unit}
             </Text>
           )}
@@ -128,4 +128,5 @@ const styles = StyleSheet.create({
   },
   name: { flexShrink: 1 },
   average: { flex: 1 },
+  unit: { maxWidth: '30%' },
 });

@@ -3,7 +3,7 @@ import type { RecordField } from '@/shared/api/generated';
 import { BottomSheet, type SheetVisibility } from '@/shared/components/BottomSheet';
 import { ListRow } from '@/shared/components/ListRow';
 import { FIELD_KINDS } from '../utils/fieldDefinitions';
-import { formatFieldUnit } from '../utils/formatRecords';
+import { getFieldUnit } from '../utils/formatRecords';
 import { StarterFields } from './StarterFields';
 
 interface FieldListSheetProps extends SheetVisibility {
@@ -24,7 +24,7 @@ export function FieldListSheet({
         <ListRow
           key={field.id}
           title={field.name}
-          value={formatFieldUnit(field)}
+          value={getFieldUnit(field) || FIELD_KINDS[field.kind].label}
           icon={FIELD_KINDS[field.kind].icon}
           hasChevron
           onPress={() => {

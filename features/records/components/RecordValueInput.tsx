@@ -5,6 +5,7 @@ import type { RecordChanges } from '@/services/commands/records';
 import type { RecordField } from '@/shared/api/generated';
 import { FormTextField } from '@/shared/components/FormTextField';
 import type { TextInputProps } from '@/shared/components/TextField';
+import { getFieldUnit } from '../utils/formatRecords';
 import type { RecordFormValues } from '../utils/recordForm';
 
 const INPUT_PROPS: Record<RecordField['kind'], Partial<TextInputProps>> = {
@@ -28,21 +29,22 @@ interface RecordValueInputProps {
 
 export function RecordValueInput({
   control,
-  field: { id, name, kind, unit },
+  field,
   autoFocus,
   onSubmit,
 }: RecordValueInputProps): ReactElement {
+  const { id, name, kind } = field;
+  const unit = getFieldUnit(field);
   return (
     <View style={kind === 'text' ? styles.fullWidth : styles.halfWidth}>
       <FormTextField
         {...INPUT_PROPS[kind]}
-        label={kind === 'number' && unit !== '' ? `${name} (${unit})` : name}
+        label={unit === '' ? name : `${name} (${unit})`}
         control={control}
         name={`texts.${id}`}
         autoFocus={autoFocus}
         selectTextOnFocus={kind !== 'text'}
         enterKeyHint="done"
-
         onSubmitEditing={() => onSubmit()}
       />
     </View>

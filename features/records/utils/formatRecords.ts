@@ -5,7 +5,6 @@ import type { FieldDefinition } from '@/services/commands/records';
 import type { RecordField } from '@/shared/api/generated';
 import { getDeviceLocale } from '@/shared/utils/deviceLocale';
 import { formatDate } from '@/shared/utils/formatDate';
-import { FIELD_KINDS } from './fieldDefinitions';
 
 /** Returns "Week of Jan 4", with the year when it is not the year of `today`. */
 export function formatWeek(weekStart: CalendarDate, today: CalendarDate): string {
@@ -13,9 +12,9 @@ export function formatWeek(weekStart: CalendarDate, today: CalendarDate): string
   return `Week of ${formatDate(weekStart, isCurrentYear ? 'monthDay' : 'monthDayYear')}`;
 }
 
-/** Returns the unit of a number, or else the field's kind. */
-export function formatFieldUnit({ kind, unit }: FieldDefinition): string {
-  return kind === 'number' && unit !== '' ? unit : FIELD_KINDS[kind].label.toLowerCase();
+/** Empty except for a number: a duration shows its units in each value, and text has none. */
+export function getFieldUnit({ kind, unit }: FieldDefinition): string {
+  return kind === 'number' ? unit : '';
 }
 
 export function selectRecordsWithValue(records: RecordRow[], fields: RecordField[]): RecordRow[] {
