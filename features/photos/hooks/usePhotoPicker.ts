@@ -13,20 +13,17 @@ import { importPhoto, type ImportedPhoto } from '../utils/importPhoto';
 
 const MAX_SELECTION_COUNT = 20;
 
-/** Compression by the picker keeps a full-resolution camera photo under the 10 MB limit. */
-const PICKER_QUALITY = 0.8;
-
 export type PhotoSource = 'library' | 'camera';
 
 interface PhotoPicker {
   /** Resolves to the photos that were stored. The user has been told about any that were not. */
-  pickPhotos(source: PhotoSource): Promise<ImportedPhoto[]>;
+  pickPhotos(source: PhotoSource, maxCount?: number): Promise<ImportedPhoto[]>;
   isImporting: boolean;
 }
 
 async function takePhoto(): Promise<ImagePickerAsset[]> {
   const { granted } = await requestCameraPermissionsAsync();
-  if (granted) return (await launchCameraAsync({ quality: PICKER_QUALITY })).assets ?? [];
+  if (granted) return (await launchCameraAsync()).assets ?? [];
   showToast('To take a photo, allow Dayleaf to use the camera in Settings.', {
     label: 'Settings',
     onPress: () => Linking.openSettings(),
@@ -35,14 +32,14 @@ async function takePhoto(): Promise<ImagePickerAsset[]> {
 }
 
 /** The system's picker hands over only what the user selects, so it needs no permission. */
-async function selectLibraryPhotos(): Promise<ImagePickerAsset[]> {
+async function selectLibraryPhotos(maxCount: number): Promise<ImagePickerAsset[]> {
   const { assets } = await launchImageLibraryAsync({
-    quality: PICKER_QUALITY,
     allowsMultipleSelection: true,
     orderedSelection: true,
-    selectionLimit: MAX_SELECTION_COUNT,
+    selectionLimit: maxCount,
   });
-  return assets ?? [];
+  // Older Android versions ignore `selectionLimit`.
+  return assets?.slice(0, maxCount) ?? [];
 }
 
 function showPhotoError(error: unknown): null {
@@ -56,9 +53,12 @@ export function usePhotoPicker(): PhotoPicker {
   const session = useAccountSession();
   const [isImporting, setIsImporting] = useState(false);
 
-  async function pickPhotos(source: PhotoSource): Promise<ImportedPhoto[]> {
-    const pickAssets = source === 'camera' ? takePhoto : selectLibraryPhotos;
-    const assets = (await pickAssets().catch(showPhotoError)) ?? [];
+  async function pickPhotos(
+    source: PhotoSource,
+    maxCount = MAX_SELECTION_COUNT,
+  ): Promise<ImportedPhoto[]> {
+    const assetRequest = source === 'camera' ? takePhoto() : selectLibraryPhotos(maxCount);
+    const assets = (await assetRequest.catch(showPhotoError)) ?? [];
     const photos: ImportedPhoto[] = [];
     setIsImporting(true);
     // One at a time, so that only one decoded bitmap is in memory.

@@ -1,4 +1,3 @@
-import { MAX_ATTACHMENT_BYTES } from '@dayleaf/core';
 import { ImageManipulator, SaveFormat, type ImageResult } from 'expo-image-manipulator';
 import type { ImagePickerAsset } from 'expo-image-picker';
 import { addAttachment, type AttachmentContext } from '@/services/attachments/attachmentStore';
@@ -28,15 +27,16 @@ async function convertToJpeg({ uri, width, height }: ImagePickerAsset): Promise<
   }
 }
 
-/** Stores `asset` as a resized JPEG attachment and queues its upload. */
+/** Stores `asset` as a resized JPEG attachment and queues its upload. The 10 MB limit applies to the JPEG. */
 export async function importPhoto(
   context: AttachmentContext,
   asset: ImagePickerAsset,
 ): Promise<ImportedPhoto> {
-  if ((asset.fileSize ?? 0) > MAX_ATTACHMENT_BYTES)
-    throw new UserFacingError('This photo is over 10 MB. Choose a smaller one.');
   const jpeg = await convertToJpeg(asset).catch(() => null);
-  if (!jpeg?.base64) throw new UserFacingError("This photo couldn't be read. Choose another one.");
+  if (!jpeg?.base64)
+    throw new UserFacingError(
+      "This file isn't a picture that Dayleaf can open. Choose another one.",
+    );
 
   const content = { contentType: 'image/jpeg', bytes: decodeBase64(jpeg.base64) };
   return {
