@@ -22,6 +22,12 @@ export function StandInRichEditor({
     void requestDocument().then((document) => setBlocks(document?.content ?? []));
   }, []);
 
+  const isLoaded = blocks !== undefined;
+  const emitEvent = useEffectEvent(onEvent);
+  useEffect(() => {
+    if (isLoaded) emitEvent({ type: 'ready' });
+  }, [isLoaded]);
+
   function replaceBlocks(nodes: DocumentNode[]): void {
     setBlocks(nodes);
     onEvent({ type: 'change', patch: { path: [], prefixLength: 0, suffixLength: 0, nodes } });

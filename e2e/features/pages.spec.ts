@@ -95,6 +95,19 @@ test('a sync during composition interrupts nothing, and both texts survive', asy
     .toEqual(expect.arrayContaining(['Remote', 'Trip 여행']));
 });
 
+test('an edit keeps the text of nodes and marks that the editor lacks', async ({ openDevice }) => {
+  const session = await createTestSession();
+  const text = { type: 'text', text: 'From a newer version', marks: [{ type: 'highlight' }] };
+  const content = { type: 'doc', content: [{ type: 'callout', content: [text] }] };
+  const [id] = await pushEntities(session, 'page', [{ content }]);
+  const page = await openDevice(session, { path: `/pages/${id}` });
+
+  await getPageText(page).tap();
+  await page.keyboard.type('!');
+
+  await expect.poll(() => listServerTexts(session)).toEqual(['From a newer version!']);
+});
+
 test('a photo added offline appears on a second device, resized and without metadata', async ({
   openDevice,
 }) => {

@@ -39,6 +39,11 @@ export interface CaretBounds {
 }
 
 export type EditorEvent =
+  /** The editor shows its document, and runs commands from now on. */
+  | { type: 'ready' }
+  /** The system ended the WebView's process, as it may while the camera is open. */
+  | { type: 'terminated' }
+  | { type: 'heightChange'; height: number }
   | { type: 'change'; patch: DocumentPatch }
   | { type: 'selectionChange'; selection: SelectionState }
   | { type: 'focusChange'; isFocused: boolean }
@@ -52,13 +57,14 @@ export interface RichEditorHandle {
   runCommand(command: EditorCommand): void;
 }
 
+/** An editor that fills its parent, and reports the height that its document needs. */
 export interface RichEditorProps {
   ref: Ref<RichEditorHandle>;
   label: string;
   placeholder: string;
   minHeight: number;
   textStyle: RichTextStyle;
-  /** Called at start, and again if the system restarts the WebView. */
+  /** Called once. As a prop, the document would cross to the WebView again on every render. */
   loadDocument(): Promise<DocumentNode | null>;
   /** Resolves to a data URI, or to null while the attachment is unavailable. */
   loadMediaUri(attachmentId: string): Promise<string | null>;

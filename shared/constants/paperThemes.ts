@@ -46,7 +46,11 @@ const LINED_THEME: PaperTheme = {
   paddingLeft: 40,
   paddingRight: 16,
   marginLineColor: '#EBB4AC',
-  ruling: { tileSize: 32, layers: [{ path: 'M0 25.5H32', color: '#CFDDE6', strokeWidth: 1 }] },
+  ruling: {
+    tileSize: 32,
+    linesPerTile: 1,
+    layers: [{ path: 'M0 25.5H32', color: '#CFDDE6', strokeWidth: 1 }],
+  },
 };
 
 export const PAPER_THEMES: PaperTheme[] = [
@@ -61,6 +65,7 @@ export const PAPER_THEMES: PaperTheme[] = [
     fontSize: 17,
     ruling: {
       tileSize: 32,
+      linesPerTile: 2,
       layers: [{ path: createDotPath('6,9 22,9 6,25 22,25'), color: '#C9D1CD', strokeWidth: 1.7 }],
     },
   },
@@ -127,6 +132,7 @@ export const PAPER_THEMES: PaperTheme[] = [
     mutedColor: '#52645E',
     ruling: {
       tileSize: 32,
+      linesPerTile: 2,
       layers: [
         { path: 'M0 7.5H32M0 23.5H32M5.5 0V32M21.5 0V32', color: '#D8E9DF', strokeWidth: 1 },
       ],

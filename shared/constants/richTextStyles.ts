@@ -8,6 +8,11 @@ export interface PaperTexture {
   layers: { path: string; color: string; strokeWidth: number }[];
 }
 
+/** Lines or dots that text sits on. Its `tileSize` equals the text's line height. */
+interface Ruling extends PaperTexture {
+  linesPerTile: number;
+}
+
 /** How a document looks, in the editor and in previews. It crosses to the WebView as JSON. */
 export interface RichTextStyle {
   tone: ColorScheme;
@@ -21,8 +26,7 @@ export interface RichTextStyle {
   accentColor: string;
   paddingLeft: number;
   paddingRight: number;
-  /** Lines or dots that the text sits on. Its `tileSize` equals `lineHeight`. */
-  ruling: PaperTexture | null;
+  ruling: Ruling | null;
   hasPhotoFrames: boolean;
 }
 

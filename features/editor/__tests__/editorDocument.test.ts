@@ -88,6 +88,26 @@ describe('repairDocument', () => {
     expect(repairDocument(schema, document)).toEqual(createDocument('Keep me'));
   });
 
+  it.each([
+    ['mark', { type: 'text', text: 'One', marks: [{ type: 'highlight' }] }],
+    ['inline node', { type: 'mention', content: [{ type: 'text', text: 'One' }] }],
+  ])('keeps a list around a %s that the schema lacks', (_name, node) => {
+    const entry = { type: 'listItem', content: [{ type: 'paragraph', content: [node] }] };
+    const document = { type: 'doc', content: [{ type: 'bulletList', content: [entry] }] };
+
+    const repairedList = schema.nodeFromJSON(repairDocument(schema, document)).firstChild;
+
+    expect(repairedList.toJSON()).toEqual(createBulletList(['One']));
+  });
+
+  it('keeps the text of known nodes in an invalid arrangement', () => {
+    const list = { type: 'bulletList', content: [createParagraph('Keep me')] };
+
+    expect(repairDocument(schema, { type: 'doc', content: [list] })).toEqual(
+      createDocument('Keep me'),
+    );
+  });
+
   it('adds a line to type on after a final list', () => {
     const document = { type: 'doc', content: [createBulletList(['One'])] };
 

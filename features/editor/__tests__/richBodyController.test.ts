@@ -5,13 +5,15 @@ function createFixture() {
   const controller = createRichBodyController(null);
   const onChange = jest.fn();
   const unsubscribe = controller.subscribeToChanges(onChange);
-  controller.attachEditor({ runCommand: jest.fn() });
+  const runCommand = jest.fn();
+  controller.attachEditor({ runCommand });
+  controller.handleEvent({ type: 'ready' });
   const typeText = (text: string) =>
     controller.handleEvent({
       type: 'change',
       patch: { path: [], prefixLength: 0, suffixLength: 0, nodes: [createParagraph(text)] },
     });
-  return { controller, onChange, unsubscribe, typeText };
+  return { controller, runCommand, onChange, unsubscribe, typeText };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -73,4 +75,45 @@ it('returns null for a document of only spaces', () => {
   typeText('  ');
 
   expect(controller.getDocument()).toBeNull();
+});
+
+describe('after the system ends the WebView process', () => {
+  it('starts a new editor', () => {
+    const { controller } = createFixture();
+    const { editorKey } = controller.store.getState();
+
+    controller.handleEvent({ type: 'terminated' });
+
+    expect(controller.store.getState().editorKey).not.toBe(editorKey);
+  });
+
+  it('keeps the typed text', async () => {
+    const { controller, typeText } = createFixture();
+    typeText('Kept');
+
+    controller.handleEvent({ type: 'terminated' });
+
+    expect(await controller.flushDocument()).toEqual(createDocument('Kept'));
+  });
+
+  it('keeps a drawing open', () => {
+    const { controller } = createFixture();
+    controller.openDialog({ type: 'newDrawing' });
+
+    controller.handleEvent({ type: 'terminated' });
+
+    expect(controller.store.getState().dialog).toEqual({ type: 'newDrawing' });
+  });
+
+  it('holds a new photo until the new editor is ready', () => {
+    const { controller, runCommand } = createFixture();
+    const command = { type: 'insertMedia', mediaType: 'photo', sources: [] };
+    controller.handleEvent({ type: 'terminated' });
+
+    controller.runCommand(command);
+    expect(runCommand).not.toHaveBeenCalled();
+    controller.handleEvent({ type: 'ready' });
+
+    expect(runCommand.mock.calls).toEqual([[command]]);
+  });
 });

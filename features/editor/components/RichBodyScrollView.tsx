@@ -32,6 +32,8 @@ export function RichBodyScrollView({
         ref={scrollViewRef}
         // React Native counts a tap in the WebView as unhandled, and would dismiss the keyboard.
         keyboardShouldPersistTaps="always"
+        // Android would scroll to the top of the WebView when it takes the focus, away from the caret.
+        scrollsChildToFocus={false}
         scrollEventThrottle={16}
         {...scrollHandlers}
       >

@@ -1,6 +1,6 @@
 import type { DOMImperativeFactory, DOMProps } from 'expo/dom';
-import { useImperativeHandle, useRef, useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useImperativeHandle, useRef, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { RichEditorProps } from '@/services/platform/richEditor';
 import EditorWebView from '../dom/EditorWebView';
 
@@ -21,24 +21,28 @@ const WEB_VIEW_PROPS: DOMProps = {
 export function TiptapEditor({ ref, ...editorProps }: RichEditorProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const webViewRef = useRef<DOMImperativeFactory>(null);
-  const [contentHeight, setContentHeight] = useState(0);
 
-  // The WebView has no `runCommand` until its page has loaded.
   useImperativeHandle(
     ref,
     () => ({ runCommand: (command) => webViewRef.current?.runCommand?.(command) }),
     [],
   );
 
+  // Expo's default is to reload, but Android cannot reuse a WebView whose process is gone.
+  function reportTermination(): void {
+    editorProps.onEvent({ type: 'terminated' });
+  }
+
   return (
-    <View style={{ height: Math.max(contentHeight, editorProps.minHeight) }}>
-      <EditorWebView
-        {...editorProps}
-        ref={webViewRef}
-        dom={WEB_VIEW_PROPS}
-        fontScale={Math.min(fontScale, MAX_FONT_SCALE)}
-        onHeightChange={setContentHeight}
-      />
-    </View>
+    <EditorWebView
+      {...editorProps}
+      ref={webViewRef}
+      dom={{
+        ...WEB_VIEW_PROPS,
+        onContentProcessDidTerminate: reportTermination,
+        onRenderProcessGone: reportTermination,
+      }}
+      fontScale={Math.min(fontScale, MAX_FONT_SCALE)}
+    />
   );
 }

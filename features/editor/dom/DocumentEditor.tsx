@@ -47,12 +47,6 @@ export function DocumentEditor({
   const editor = useEditor(options);
   const emitEvent = useEffectEvent(onEvent);
 
-  useEffect(() => {
-    // Until the user places the caret, a new photo or drawing goes at the end.
-    editor.commands.setTextSelection(Selection.atEnd(editor.state.doc).head);
-    return reportEditorEvents(editor, (event) => emitEvent(event));
-  }, [editor]);
-
   function runCommand(command: EditorCommand): void {
     runEditorCommand(editor, command);
     if (command.type === 'blur') onEvent({ type: 'focusChange', isFocused: false });
@@ -65,6 +59,13 @@ export function DocumentEditor({
     () => ({ runCommand: (command) => runCommand(command as EditorCommand) }),
     [editor],
   );
+
+  // This follows the handle, so that the app can call `runCommand` as soon as it receives `ready`.
+  useEffect(() => {
+    // Until the user places the caret, a new photo or drawing goes at the end.
+    editor.commands.setTextSelection(Selection.atEnd(editor.state.doc).head);
+    return reportEditorEvents(editor, (event) => emitEvent(event));
+  }, [editor]);
 
   return <EditorContent editor={editor} />;
 }

@@ -4,7 +4,7 @@
 import type { DocumentNode } from '@dayleaf/core';
 import { useFonts } from 'expo-font';
 import type { DOMImperativeFactory, DOMProps } from 'expo/dom';
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement, type Ref } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement, type Ref } from 'react';
 import type { RichEditorProps } from '@/services/platform/richEditor';
 import { RICH_TEXT_FONTS } from '@/shared/constants/richTextFonts';
 import { FontFamily } from '@/shared/constants/typography';
@@ -18,7 +18,6 @@ interface EditorWebViewProps extends Omit<RichEditorProps, 'ref'> {
   ref: Ref<DOMImperativeFactory>;
   dom: DOMProps;
   fontScale: number;
-  onHeightChange(height: number): void;
 }
 
 /** iOS scrolls a WebView to the caret even when its scrolling is disabled. */
@@ -47,32 +46,21 @@ export default function EditorWebView({
   loadDocument,
   loadMediaUri,
   onEvent,
-  onHeightChange,
 }: EditorWebViewProps): ReactElement {
-  const rootRef = useRef<HTMLDivElement>(null);
   const [initialDocument, setInitialDocument] = useState<DocumentNode | null>();
   const requestDocument = useEffectEvent(loadDocument);
-  const reportHeight = useEffectEvent(onHeightChange);
 
   useEffect(() => {
     void requestDocument().then(setInitialDocument);
   }, []);
 
   useEffect(() => {
-    const root = rootRef.current;
-    if (!root) return;
-    const observer = new ResizeObserver(() => reportHeight(root.offsetHeight));
-    observer.observe(root);
     window.addEventListener('scroll', resetScrollPosition);
-    return () => {
-      observer.disconnect();
-      window.removeEventListener('scroll', resetScrollPosition);
-    };
+    return () => window.removeEventListener('scroll', resetScrollPosition);
   }, []);
 
   return (
     <div
-      ref={rootRef}
       className={textStyle.hasPhotoFrames ? 'rich-editor has-photo-frames' : 'rich-editor'}
       style={getCssVariables(textStyle, fontScale, minHeight)}
     >

@@ -1,4 +1,5 @@
 import { Colors } from '@/shared/constants/colors';
+import { MIN_TOUCH_TARGET } from '@/shared/constants/layout';
 import {
   HEADING_SCALES,
   PHOTO_FRAME,
@@ -9,8 +10,16 @@ import { FontFamily, Typography } from '@/shared/constants/typography';
 
 const DEFAULT_ROOT_FONT_SIZE = 16;
 
-/** Enlarges the tap target of a checklist entry where no ruling fixes its height. */
-const CHECKLIST_PADDING = 6;
+/** Makes a checklist entry as high as a touch target. On ruled paper it grows downwards, by whole lines. */
+function getChecklistPadding(
+  { ruling }: RichTextStyle,
+  rowHeight: number,
+): { top: number; bottom: number } {
+  const missingHeight = Math.max(0, MIN_TOUCH_TARGET - rowHeight);
+  if (!ruling) return { top: missingHeight / 2, bottom: missingHeight / 2 };
+  const lineSpacing = rowHeight / ruling.linesPerTile;
+  return { top: 0, bottom: Math.ceil(missingHeight / lineSpacing) * lineSpacing };
+}
 
 function createTileUrl({ tileSize, layers }: PaperTexture): string {
   const paths = layers.map(
@@ -36,6 +45,7 @@ export function getCssVariables(
   const textZoom = getTextZoom();
   // WebKit rounds line heights to whole pixels, and the ruling must repeat at the same distance.
   const rowHeight = Math.round(style.lineHeight * fontScale);
+  const checklistPadding = getChecklistPadding(style, rowHeight);
   return {
     '--font': style.fontFamily,
     '--bold-font': style.boldFontFamily ?? style.fontFamily,
@@ -48,14 +58,16 @@ export function getCssVariables(
     '--min-height': `${minHeight}px`,
     '--padding-left': `${style.paddingLeft}px`,
     '--padding-right': `${style.paddingRight}px`,
-    '--checklist-padding': `${style.ruling ? 0 : CHECKLIST_PADDING}px`,
+    '--checklist-padding-top': `${checklistPadding.top}px`,
+    '--checklist-padding-bottom': `${checklistPadding.bottom}px`,
+    '--touch-target': `${MIN_TOUCH_TARGET}px`,
     '--ruling': style.ruling ? createTileUrl(style.ruling) : 'none',
     '--text-color': style.textColor,
     '--muted-color': style.mutedColor,
     '--accent-color': style.accentColor,
     '--on-accent-color': colors.surface,
     '--placeholder-background': colors.surfaceMuted,
-    '--control-font': `${Typography.detail.fontSize}px ${FontFamily.regular}, sans-serif`,
+    '--control-font': `${Typography.detail.fontSize / textZoom}px ${FontFamily.regular}, sans-serif`,
     '--control-background': colors.toastBackground,
     '--control-color': colors.toastText,
     '--frame-color': PHOTO_FRAME.color,

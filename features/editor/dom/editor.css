@@ -7,6 +7,8 @@ body {
 .rich-editor {
   flex: none;
   width: 100%;
+  /* Android lets a finger scroll the WebView sideways if anything overflows it. */
+  overflow-x: clip;
   -webkit-tap-highlight-color: transparent;
   -webkit-text-size-adjust: 100%;
 }
@@ -102,7 +104,7 @@ body {
 }
 
 .rich-editor li[data-checked] > div > p {
-  padding: var(--checklist-padding) 0;
+  padding: var(--checklist-padding-top) 0 var(--checklist-padding-bottom);
 }
 
 .rich-editor li[data-checked='true'] > div > p {
@@ -112,9 +114,11 @@ body {
 .rich-editor li[data-checked] > label {
   display: grid;
   place-items: center;
-  width: 44px;
-  height: calc(var(--row-height) + 2 * var(--checklist-padding));
+  width: var(--touch-target);
+  height: var(--touch-target);
   margin: 0 -2px 0 -12px;
+  /* Centres the box on the first line of the entry. */
+  margin-top: calc(var(--checklist-padding-top) + (var(--row-height) - var(--touch-target)) / 2);
   -webkit-user-select: none;
   user-select: none;
 }

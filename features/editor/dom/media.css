@@ -89,7 +89,7 @@
 .rich-editor .media-actions {
   position: absolute;
   z-index: 1;
-  bottom: -22px;
+  bottom: -6px;
   display: flex;
   padding: 0 6px;
   border-radius: 22px;
@@ -99,7 +99,7 @@
 }
 
 .rich-editor .media .media-actions button {
-  height: 44px;
+  height: var(--touch-target);
   padding: 0 12px;
 }
 

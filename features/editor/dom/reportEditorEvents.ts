@@ -53,10 +53,18 @@ export function reportEditorEvents(
     if (!isToolbarFocused) emitEvent({ type: 'focusChange', isFocused: false });
   }
 
+  const { dom } = editor.view;
+  const sizeObserver = new ResizeObserver(() =>
+    emitEvent({ type: 'heightChange', height: dom.offsetHeight }),
+  );
+  sizeObserver.observe(dom);
   editor.on('update', handleUpdate).on('transaction', handleTransaction);
   editor.on('focus', handleFocus).on('blur', handleBlur);
+  emitEvent({ type: 'ready' });
+
   return () => {
     clearTimeout(caretTimer);
+    sizeObserver.disconnect();
     editor.off('update', handleUpdate).off('transaction', handleTransaction);
     editor.off('focus', handleFocus).off('blur', handleBlur);
   };

@@ -2,6 +2,7 @@ import type { DocumentNode } from '@dayleaf/core';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
+import { subscribeToKeyboardDismissal } from '@/shared/utils/keyboard';
 import { createRichBodyController, type RichBodyController } from '../utils/richBodyController';
 
 interface RichBodyOptions {
@@ -34,6 +35,11 @@ export function useRichBody({ initialDocument, onChange }: RichBodyOptions): Ric
     });
     return () => subscription.remove();
   }, [controller]);
+
+  useEffect(
+    () => subscribeToKeyboardDismissal(() => controller.runCommand({ type: 'blur' })),
+    [controller],
+  );
 
   return {
     ...controller,

@@ -13,13 +13,15 @@ import { applyDocumentPatch } from './documentPatch';
 /** A WebView that the system has stopped never answers. */
 const FLUSH_TIMEOUT_MS = 500;
 
-export type RichBodyDialog =
+type RichBodyDialog =
   | { type: 'link' | 'photoSource' | 'newDrawing' }
   | { type: 'editDrawing'; attachmentId: string; position: number };
 
 interface RichBodyState {
-  /** Advances when the document is replaced, which starts a new editor. */
-  documentVersion: number;
+  /** The editor's React key. A new editor loads the document afresh. */
+  editorKey: number;
+  isReady: boolean;
+  contentHeight: number;
   isFocused: boolean;
   selection: SelectionState;
   caret: CaretBounds | null;
@@ -39,6 +41,7 @@ export interface RichBodyController {
   subscribeToChanges(listener: (document: DocumentNode | null) => void): () => void;
   attachEditor(handle: RichEditorHandle | null): void;
   handleEvent(event: EditorEvent): void;
+  /** Runs `command` now, or as soon as the editor has loaded. */
   runCommand(command: EditorCommand): void;
   openDialog(dialog: RichBodyDialog): void;
   closeDialog(): void;
@@ -51,13 +54,16 @@ export interface RichBodyController {
 export function createRichBodyController(initialDocument: DocumentNode | null): RichBodyController {
   let document = initialDocument;
   let editorHandle: RichEditorHandle | null = null;
+  const queuedCommands: EditorCommand[] = [];
   const flushResolvers: (() => void)[] = [];
   const changeListeners = new Set<(document: DocumentNode | null) => void>();
   const changeDebouncer = createDebouncer(() =>
     changeListeners.forEach((listener) => listener(getDocument())),
   );
   const store = createStore<RichBodyState>(() => ({
-    documentVersion: 0,
+    editorKey: 0,
+    isReady: false,
+    contentHeight: 0,
     isFocused: false,
     selection: { activeFormats: [], linkUrl: null, canUndo: false, canRedo: false },
     caret: null,
@@ -72,7 +78,18 @@ export function createRichBodyController(initialDocument: DocumentNode | null): 
   }
 
   function runCommand(command: EditorCommand): void {
-    editorHandle?.runCommand(command);
+    if (store.getState().isReady) editorHandle?.runCommand(command);
+    else queuedCommands.push(command);
+  }
+
+  /** Keeps the height, and so the scroll position, and any open dialog, such as an unsaved drawing. */
+  function restartEditor(): void {
+    store.setState(({ editorKey, contentHeight, dialog }) => ({
+      ...store.getInitialState(),
+      editorKey: editorKey + 1,
+      contentHeight,
+      dialog,
+    }));
   }
 
   function waitForPendingEvents(): Promise<void> {
@@ -88,6 +105,13 @@ export function createRichBodyController(initialDocument: DocumentNode | null): 
 
   function handleEvent(event: EditorEvent): void {
     switch (event.type) {
+      case 'ready':
+        store.setState({ isReady: true });
+        return queuedCommands.splice(0).forEach(runCommand);
+      case 'terminated':
+        return restartEditor();
+      case 'heightChange':
+        return store.setState({ contentHeight: event.height });
       case 'change':
         document = applyDocumentPatch({ ...document, type: 'doc' }, event.patch);
         changeDebouncer.scheduleCall();
@@ -114,16 +138,13 @@ export function createRichBodyController(initialDocument: DocumentNode | null): 
     flushDocument: async () => {
       // The app may be suspended before the editor answers, so what has arrived is reported first.
       changeDebouncer.flushCall();
-      if (editorHandle) await waitForPendingEvents();
+      if (store.getState().isReady) await waitForPendingEvents();
       changeDebouncer.flushCall();
       return getDocument();
     },
     replaceDocument: (newDocument) => {
       document = newDocument;
-      store.setState(({ documentVersion }) => ({
-        ...store.getInitialState(),
-        documentVersion: documentVersion + 1,
-      }));
+      restartEditor();
     },
     subscribeToChanges: (listener) => {
       changeListeners.add(listener);
