@@ -3,7 +3,7 @@ import type { Database } from '@/repositories/database';
 import { findEntity, findPurgedIds } from '@/repositories/entities';
 import type { Page } from '@/shared/api/generated';
 import { UserFacingError } from '@/shared/utils/UserFacingError';
-import { createEntity, deleteEntity, updateEntity, type EntityFields } from './entities';
+import { createEntity, updateEntity, type EntityFields } from './entities';
 
 export type PageDraft = Pick<Page, 'title' | 'themeId' | 'content'>;
 
@@ -45,11 +45,5 @@ export function savePage(
     const id = purgedIds.has(pageId) ? createId() : pageId;
     await createEntity(transaction, 'page', { id, ...toPageFields(draft) });
     return id;
-  });
-}
-
-export function deletePages(database: Database, pageIds: string[]): Promise<void> {
-  return database.runTransaction(async (transaction) => {
-    for (const pageId of pageIds) await deleteEntity(transaction, 'page', pageId);
   });
 }

@@ -9,6 +9,7 @@ import {
   type AttachmentContext,
 } from '@/services/attachments/attachmentStore';
 import type { SharedFile } from '@/services/platform/files';
+import { getPageTitle } from '@/shared/utils/pageTitle';
 import { toExportedImage } from './exportedImage';
 import { createFileNameAllocator, toSafeBaseName } from './fileNames';
 import { renderMarkdown } from './markdown';
@@ -82,7 +83,8 @@ export async function exportPages(
   const allocateFileName = createFileNameAllocator();
   for (const { title, content } of pages) {
     const markdown = renderMarkdown(title, content, (id) => pathsById.get(id) ?? null);
-    archive.file(allocateFileName(title, 'md'), markdown, { compression: 'DEFLATE' });
+    const fileName = allocateFileName(getPageTitle(title, content), 'md');
+    archive.file(fileName, markdown, { compression: 'DEFLATE' });
   }
 
   const bytes = await archive.generateAsync({ type: 'uint8array' }, ({ percent }) =>

@@ -1,11 +1,13 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { deletePages, isDraftBlank } from '@/services/commands/pages';
+import { deleteEntities } from '@/services/commands/entities';
+import { isDraftBlank } from '@/services/commands/pages';
 import { useCommand } from '@/services/hooks/useCommand';
 import { StackHeader } from '@/shared/components/Header';
 import { IconButton } from '@/shared/components/IconButton';
 import { MenuSheet } from '@/shared/components/MenuSheet';
 import { getPaperTheme } from '@/shared/constants/paperThemes';
-import { useNavigation } from '@react-navigation/native';
+import { useBackButton } from '@/shared/hooks/useBackButton';
 import type { PageEditorState } from '../hooks/usePageEditor';
 import { usePageExport } from '../hooks/usePageExport';
 import { ExportSheet } from './ExportSheet';
@@ -32,18 +34,18 @@ export function PageEditorHeader({ pageEditor }: { pageEditor: PageEditorState }
     if (navigation.isFocused()) navigation.goBack();
   }
 
+  useBackButton(useIsFocused(), leavePage);
+
   async function exportPage(): Promise<void> {
     if (await flushPage()) await exporter.startExport([pageId]);
   }
 
   async function deletePage(): Promise<void> {
     await flushPage();
-    if (
-      await runCommand((database) => deletePages(database, [pageId]), {
-        undoMessage: 'Moved to Trash',
-      })
-    )
-      navigation.goBack();
+    const isDeleted = await runCommand((database) => deleteEntities(database, 'page', [pageId]), {
+      undoMessage: 'Moved to Trash',
+    });
+    if (isDeleted) navigation.goBack();
   }
 
   return (

@@ -2,7 +2,7 @@ import { formatCount } from '@dayleaf/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { listShelfPageIds } from '@/repositories/pages';
-import { deletePages } from '@/services/commands/pages';
+import { deleteEntities } from '@/services/commands/entities';
 import { useCommand } from '@/services/hooks/useCommand';
 import { useAccountSession } from '@/services/session/SessionContext';
 import { Button } from '@/shared/components/Button';
@@ -34,7 +34,11 @@ export function SelectionBar({
 
   async function deleteSelectedPages(): Promise<void> {
     const undoMessage = `Moved ${formatCount(pageIds.length, 'page')} to Trash`;
-    if (await runCommand((transaction) => deletePages(transaction, pageIds), { undoMessage }))
+    if (
+      await runCommand((transaction) => deleteEntities(transaction, 'page', pageIds), {
+        undoMessage,
+      })
+    )
       endSelection();
   }
 

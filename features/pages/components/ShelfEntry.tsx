@@ -11,8 +11,9 @@ import { getPaperTheme } from '@/shared/constants/paperThemes';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
 import { useToday } from '@/shared/hooks/useToday';
 import { playLightHaptic } from '@/shared/utils/haptics';
+import { getPageTitle } from '@/shared/utils/pageTitle';
 import type { PageSelection } from '../hooks/usePageSelection';
-import { formatPageDate, getPageExcerpt, getPageTitle } from '../utils/pageLabels';
+import { formatPageDate, getPageExcerpt } from '../utils/pageLabels';
 import { PageThumbnail } from './PageThumbnail';
 
 interface ShelfEntryProps {
@@ -43,7 +44,7 @@ export function ShelfEntry({
 }: ShelfEntryProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
-  const title = getPageTitle(page);
+  const title = getPageTitle(page.title, page.preview);
   const date = formatPageDate(page, useToday());
   const excerpt = isRow ? getPageExcerpt(page) : '';
   const isSelected = selectedIds?.has(page.id);

@@ -53,7 +53,7 @@ export function PagesSection(): ReactElement {
     topics: ['page'],
     load: listShelfPages,
   });
-  const { data: pageCount } = useLocalQuery({
+  const { data: pageCount, refetch: refetchPageCount } = useLocalQuery({
     queryKey: ['shelfPageCount'],
     topics: ['page'],
     load: countShelfPages,
@@ -64,6 +64,11 @@ export function PagesSection(): ReactElement {
     navigation.navigate('PageEditor', { pageId: createId(), isNew: true });
   }
 
+  function refetchShelf(): void {
+    pagesQuery.refetch();
+    void refetchPageCount();
+  }
+
   function measureShelf({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A covered screen can measure as empty.
     if (layout.width > 0) setSize(layout);
@@ -72,7 +77,7 @@ export function PagesSection(): ReactElement {
   return (
     <>
       <SectionHeader
-        label={pageCount === undefined ? '' : formatCount(pageCount, 'page')}
+        label={pageCount === undefined ? 'Your shelf' : formatCount(pageCount, 'page')}
         actions={
           <>
             {Boolean(pageCount) && (
@@ -88,7 +93,7 @@ export function PagesSection(): ReactElement {
       />
       <View style={styles.shelf} onLayout={measureShelf}>
         {view.isLoaded && (
-          <QueryView query={pagesQuery}>
+          <QueryView query={{ ...pagesQuery, refetch: refetchShelf }}>
             {(pages) =>
               pages.length === 0 ? (
                 <EmptyShelf onCreatePage={openNewPage} />

@@ -1,17 +1,21 @@
 import { getCalendarDate, getPlainText, truncateText, type CalendarDate } from '@dayleaf/core';
 import type { ShelfPage } from '@/repositories/pages';
 import { formatDate } from '@/shared/utils/formatDate';
+import { getPageTitle } from '@/shared/utils/pageTitle';
 
-const MAX_DERIVED_TITLE_LENGTH = 60;
-
-/** A page without a title is named after its first line. */
-export function getPageTitle({ title, preview }: ShelfPage): string {
-  const [firstLine = ''] = getPlainText(preview).trim().split('\n');
-  return title.trim() || truncateText(firstLine, MAX_DERIVED_TITLE_LENGTH) || 'Untitled';
-}
-
-export function getPageExcerpt({ preview }: ShelfPage): string {
-  return truncateText(getPlainText(preview).trim().replace(/\n+/g, ' · '));
+/** Returns the start of the page on one line, without a first line that is also its title. */
+export function getPageExcerpt({ title, preview }: ShelfPage): string {
+  const lines = getPlainText(preview)
+    .trim()
+    .split(/\s*\n\s*/);
+  if (lines[0] === getPageTitle(title, preview)) lines.shift();
+  // A dot separates only the lines that punctuation does not, such as list entries.
+  return truncateText(
+    lines
+      .join('\n')
+      .replace(/([.,:;!?])\n/g, '$1 ')
+      .replaceAll('\n', ' · '),
+  );
 }
 
 export function formatPageDate(

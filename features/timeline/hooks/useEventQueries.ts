@@ -28,16 +28,17 @@ interface EventFilterState {
   isFiltered: boolean;
   setFilter(filter: EventFilter): void;
   clearFilter(): void;
+  refetchFacets(): void;
 }
 
 /** A chosen tag or scope that loses its last event, and so its chip, stops filtering. */
 export function useEventFilter(): EventFilterState {
   const [chosenFilter, setFilter] = useState(DEFAULT_FILTER);
-  const facets = useLocalQuery({
+  const { data: facets, refetch: refetchFacets } = useLocalQuery({
     queryKey: ['eventFacets'],
     topics: ['item'],
     load: getEventFacets,
-  }).data;
+  });
   const scope = facets?.scopes.includes(chosenFilter.scope) ? chosenFilter.scope : 'current';
   const tag = facets?.tags.find(({ name }) => name === chosenFilter.tag?.name) ?? null;
   const { searchText } = chosenFilter;
@@ -46,6 +47,7 @@ export function useEventFilter(): EventFilterState {
     filter: { scope, tag, searchText },
     isFiltered: scope !== 'current' || tag !== null || searchText.trim() !== '',
     setFilter,
+    refetchFacets,
     clearFilter: () => setFilter(DEFAULT_FILTER),
   };
 }

@@ -14,7 +14,7 @@ import { useEventFilter, useTimelineEntries } from '../hooks/useEventQueries';
 export function TimelineSection(): ReactElement {
   const navigation = useNavigation();
   const { today } = useToday();
-  const { facets, filter, isFiltered, setFilter, clearFilter } = useEventFilter();
+  const { facets, filter, isFiltered, setFilter, clearFilter, refetchFacets } = useEventFilter();
   const query = useTimelineEntries(filter);
   const { value: isMapShown, setValue: setIsMapShown } = usePreference('isTimelineMapShown', false);
   const [isMapExpanded, setIsMapExpanded] = useState(false);
@@ -27,6 +27,11 @@ export function TimelineSection(): ReactElement {
   function toggleMap(): void {
     setIsMapShown(!isMapShown);
     setIsMapExpanded(false);
+  }
+
+  function refetchTimeline(): void {
+    query.refetch();
+    refetchFacets();
   }
 
   const emptyState = isFiltered ? (
@@ -76,7 +81,7 @@ export function TimelineSection(): ReactElement {
         <EventList
           // Another chip starts from the top of its list.
           key={`${filter.scope} ${filter.tag?.name}`}
-          query={query}
+          query={{ ...query, refetch: refetchTimeline }}
           header={isFiltered ? null : <OnThisDay onOpenEvent={openEvent} />}
           emptyState={emptyState}
           onChangeTopIndex={setTopIndex}
