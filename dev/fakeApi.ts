@@ -6,6 +6,7 @@ import {
 } from 'axios';
 import { attachmentRoutes } from './fakeRoutes/attachments';
 import { authRoutes } from './fakeRoutes/auth';
+import { companionRoutes } from './fakeRoutes/companion';
 import {
   createFakeState,
   FakeHttpError,
@@ -13,9 +14,18 @@ import {
   type FakeRoute,
   type FakeState,
 } from './fakeRoutes/fakeState';
+import { sharingRoutes } from './fakeRoutes/sharing';
 import { syncRoutes } from './fakeRoutes/sync';
+import { transferRoutes } from './fakeRoutes/transfers';
 
-const ROUTES: FakeRoute[] = [...authRoutes, ...syncRoutes, ...attachmentRoutes];
+const ROUTES: FakeRoute[] = [
+  ...authRoutes,
+  ...syncRoutes,
+  ...attachmentRoutes,
+  ...companionRoutes,
+  ...sharingRoutes,
+  ...transferRoutes,
+];
 
 interface FakeSwitches {
   delayMs: number;

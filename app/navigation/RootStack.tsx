@@ -6,10 +6,14 @@ import { AccountsScreen } from '@/features/accounts/screens/AccountsScreen';
 import { DisplayNameScreen } from '@/features/accounts/screens/DisplayNameScreen';
 import { SignInScreen } from '@/features/accounts/screens/SignInScreen';
 import { QuickCaptureSheet } from '@/features/capture/components/QuickCaptureSheet';
+import { PublicBoardScreen } from '@/features/sharing/screens/PublicBoardScreen';
+import { TransferInboxScreen } from '@/features/sharing/screens/TransferInboxScreen';
+import { useCompanionService } from '@/services/companion/useCompanionService';
 import { AccountContext, useSessionState } from '@/services/session/SessionContext';
 import { useTrashPurge } from '@/services/trash/useTrashPurge';
 import { ExternalLaunchHandler } from './ExternalLaunchHandler';
 import { MainTabs } from './MainTabs';
+import { companionScreens } from './screens/companionScreens';
 import { itemScreens } from './screens/itemScreens';
 import { pageScreens } from './screens/pageScreens';
 import { planScreens } from './screens/planScreens';
@@ -31,6 +35,7 @@ function useHasSavedAccounts(): boolean {
 function RootLayout({ children }: { children: ReactNode }): ReactElement {
   const isSignedIn = useIsSignedIn();
   useTrashPurge();
+  useCompanionService();
   return (
     <BottomSheetModalProvider>
       {children}
@@ -53,7 +58,9 @@ export const RootStack = createNativeStackNavigator({
         ...planScreens,
         ...projectScreens,
         ...pageScreens,
+        ...companionScreens,
         ...settingsScreens,
+        TransferInbox: { screen: TransferInboxScreen, linking: 'transfers' },
       },
     },
     AnyUser: {
@@ -61,6 +68,7 @@ export const RootStack = createNativeStackNavigator({
         DisplayName: { screen: DisplayNameScreen, if: useNeedsDisplayName },
         Accounts: { screen: AccountsScreen, if: useHasSavedAccounts },
         SignIn: SignInScreen,
+        PublicBoard: { screen: PublicBoardScreen, linking: 'p/:slug' },
       },
     },
   },

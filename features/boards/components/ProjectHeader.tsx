@@ -1,6 +1,7 @@
 import { formatCount } from '@dayleaf/core';
 import type { ReactElement } from 'react';
 import { useProjectSummary } from '@/features/projects/hooks/useProjectQueries';
+import { ShareButton } from '@/features/sharing/components/ShareButton';
 import type { Project } from '@/shared/api/generated';
 import { StackHeader } from '@/shared/components/Header';
 import { IconButton } from '@/shared/components/IconButton';
@@ -15,13 +16,19 @@ export function ProjectHeader({ project, onOpenMenu }: ProjectHeaderProps): Reac
   const details = [
     project.archivedAt !== null && 'Archived',
     project.isPublic ? 'Public' : 'Private',
+    project.pendingTransferTo !== null && 'Transfer pending',
     summary && formatCount(summary.openCount + summary.doneCount, 'to-do'),
   ];
   return (
     <StackHeader
       title={project.title}
       subtitle={details.filter(Boolean).join(' · ')}
-      actions={<IconButton icon="more-horizontal" label="Project options" onPress={onOpenMenu} />}
+      actions={
+        <>
+          <ShareButton project={project} />
+          <IconButton icon="more-horizontal" label="Project options" onPress={onOpenMenu} />
+        </>
+      }
     />
   );
 }

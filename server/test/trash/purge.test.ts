@@ -211,11 +211,9 @@ describe('a push into a purged container', () => {
     const sheetId = await account.saveEntity('sheet', { title: 'Ideas', projectId: createId() });
     await pushPurge('sheet', sheetId);
 
-    await account.saveEntity('boardElement', {
-      kind: 'sticky',
-      sheetId,
-      content: { text: 'Tram 28' },
-    });
+    await account.pushMutations([
+      createMutation('boardElement', { kind: 'sticky', sheetId, content: { text: 'Tram 28' } }),
+    ]);
 
     const memos = await account.pullEntities('item');
     expect(memos.map((memo) => getPlainText(memo.body))).toEqual(['Tram 28']);
