@@ -41,15 +41,17 @@ function addDerivedFields(
   fields: EntityFields<'item'>,
   timeZone: string | undefined,
 ): EntityFields<'item'> {
-  const { body, dueAt, allDay = item.allDay, routineRule } = fields;
+  const { body, dueAt, allDay = item.allDay } = fields;
   const allFields = { ...fields };
   if (body !== undefined) allFields.photos = listAttachmentIds(body, ['photo']);
   if (dueAt !== undefined && fields.alarmAt === undefined)
     allFields.alarmAt = getMovedAlarmAt(item, { dueAt, allDay }, timeZone ?? getRuntimeTimeZone());
-  if (routineRule !== undefined) {
-    const today = getCalendarDate(new Date(), timeZone ?? getRuntimeTimeZone());
-    allFields.routineRuleHistory ??= getUpdatedRuleHistory(item, routineRule, today);
-  }
+  if (item.routineRule !== null)
+    allFields.routineRuleHistory ??= getUpdatedRuleHistory(
+      item,
+      fields,
+      timeZone ?? getRuntimeTimeZone(),
+    );
   return allFields;
 }
 
@@ -124,6 +126,20 @@ export function reopenItem(database: Database, itemId: string): Promise<Item> {
   });
 }
 
+function getArchivedFields({ type, status, closedAt }: Item): EntityFields<'item'> {
+  return {
+    status: 'archived',
+    statusBeforeArchive: status,
+    // A routine's schedule pauses at `closedAt`.
+    closedAt: closedAt ?? (type === 'routine' ? new Date().toISOString() : null),
+  };
+}
+
+function getUnarchivedFields({ statusBeforeArchive, closedAt }: Item): EntityFields<'item'> {
+  const status = statusBeforeArchive ?? 'open';
+  return { status, statusBeforeArchive: null, closedAt: status === 'open' ? null : closedAt };
+}
+
 /** Unarchiving restores the status that the item had before. */
 export function setItemArchived(
   database: Database,
@@ -133,13 +149,8 @@ export function setItemArchived(
   return database.runTransaction(async (transaction) => {
     const item = await getEntity(transaction, 'item', itemId);
     if (isArchived === (item.status === 'archived')) return item;
-    return updateItem(
-      transaction,
-      itemId,
-      isArchived
-        ? { status: 'archived', statusBeforeArchive: item.status }
-        : { status: item.statusBeforeArchive ?? 'open', statusBeforeArchive: null },
-    );
+    const fields = isArchived ? getArchivedFields(item) : getUnarchivedFields(item);
+    return updateItem(transaction, itemId, fields);
   });
 }
 

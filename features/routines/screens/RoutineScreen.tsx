@@ -1,9 +1,8 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
+import { ItemOperations, type ItemOperation } from '@/features/items/utils/itemOperations';
 import { findTrackedRoutine } from '@/repositories/routines';
-import { deleteEntity } from '@/services/commands/entities';
-import { setItemArchived } from '@/services/commands/items';
 import { useCommand } from '@/services/hooks/useCommand';
 import { useLocalQuery } from '@/services/hooks/useLocalQuery';
 import type { Item } from '@/shared/api/generated';
@@ -22,17 +21,12 @@ function HeaderActions({ item }: { item: Item }): ReactElement {
   const runCommand = useCommand();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
-  function archiveRoutine(): void {
-    void runCommand((database) => setItemArchived(database, item.id, true), {
-      undoMessage: 'Moved to the archive',
-    });
+  function runOperation({ command, undoMessage }: ItemOperation): Promise<boolean> {
+    return runCommand((database) => command(database, item.id), { undoMessage });
   }
 
   async function deleteRoutine(): Promise<void> {
-    const isDeleted = await runCommand((database) => deleteEntity(database, 'item', item.id), {
-      undoMessage: 'Moved to Trash',
-    });
-    if (isDeleted) navigation.goBack();
+    if (await runOperation(ItemOperations.delete)) navigation.goBack();
   }
 
   return (
@@ -50,10 +44,10 @@ function HeaderActions({ item }: { item: Item }): ReactElement {
         actions={[
           {
             label: 'Archive',
-            description: 'Stops the routine and keeps its history',
+            description: 'Pauses the routine and keeps its streak',
             icon: 'archive',
             isHidden: item.status !== 'open',
-            onPress: archiveRoutine,
+            onPress: () => runOperation(ItemOperations.archive),
           },
           { label: 'Delete', icon: 'trash-2', isDestructive: true, onPress: deleteRoutine },
         ]}

@@ -10,7 +10,10 @@ import {
 const TODAY = '2027-01-08';
 
 /** Each character of `days` is one day, ending today: `x` is done, `s` skipped and `.` neither. */
-function createHistory(days: string, { interval = 1, status = 'open', updatedAt = TODAY } = {}) {
+function createHistory(
+  days: string,
+  { interval = 1, status = 'open', closedAt = null as string | null, updatedAt = TODAY } = {},
+) {
   const startDate = addCalendarDays(TODAY, 1 - days.length);
   const routineRule = { freq: 'daily' as const, days: [], interval, startDate, time: null };
   const logs = [...days].map((day, index) => ({
@@ -18,7 +21,10 @@ function createHistory(days: string, { interval = 1, status = 'open', updatedAt 
     done: day === 'x',
     skipped: day === 's',
   }));
-  return createRoutineHistory({ routineRule, routineRuleHistory: [], status, updatedAt }, logs);
+  return createRoutineHistory(
+    { routineRule, routineRuleHistory: [], status, closedAt, updatedAt },
+    logs,
+  );
 }
 
 it.each([
@@ -66,6 +72,15 @@ it('counts no missed days after a routine is archived', () => {
   const history = createHistory('x.....', {
     status: 'archived',
     updatedAt: '2027-01-05T12:00:00.000Z',
+  });
+
+  expect(getRoutineStatistics(history, TODAY).missedCount).toBe(1);
+});
+
+it('counts no missed days between the archiving and a later edit', () => {
+  const history = createHistory('x.....', {
+    status: 'archived',
+    closedAt: '2027-01-05T12:00:00.000Z',
   });
 
   expect(getRoutineStatistics(history, TODAY).missedCount).toBe(1);

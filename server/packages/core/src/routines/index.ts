@@ -27,14 +27,15 @@ export interface RoutineStatistics {
 
 interface Routine extends RoutineSchedule {
   status: string;
+  closedAt: string | null;
   updatedAt: string;
 }
 
-/** A routine that is no longer open ends before its last edit, so it collects no more missed days. */
+/** A routine that is no longer open ends before the day of `closedAt`, or else of its last edit, so it collects no more missed days. */
 function getEffectiveSchedule(routine: Routine): RoutineSchedule {
   const { routineRule, routineRuleHistory } = routine;
   if (routine.status === 'open' || routineRule === null) return { routineRule, routineRuleHistory };
-  const endDate = addCalendarDays(getUtcDate(new Date(routine.updatedAt)), -1);
+  const endDate = addCalendarDays(getUtcDate(new Date(routine.closedAt ?? routine.updatedAt)), -1);
   return {
     routineRule: null,
     routineRuleHistory: [...routineRuleHistory, { ...routineRule, endDate }],
