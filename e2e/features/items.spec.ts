@@ -2,7 +2,7 @@ import { getPlainText } from '@dayleaf/core';
 import { expect, test } from '../support/fixtures';
 import { getButton, getItemRow, typeQuickCapture } from '../support/itemActions';
 import { createTestSession, pullEntities, pushEntities } from '../support/testApi';
-import { swipeHorizontally } from '../support/touch';
+import { pressAndHold, swipeHorizontally } from '../support/touch';
 
 async function createSessionWithTodo(title: string) {
   const session = await createTestSession();
@@ -101,4 +101,16 @@ test('a long list pages to its last row while an edit is syncing', async ({ open
     await page.mouse.wheel(0, 3000);
     await expect(getItemRow(page, titles.at(-1)!)).toBeVisible({ timeout: 200 });
   }).toPass({ intervals: [100], timeout: 40_000 });
+});
+
+test('a double tap on a menu action runs it once', async ({ openDevice }) => {
+  const page = await openDevice(await createSessionWithTodo('Buy stamps'), { path: '/plan/todos' });
+  await pressAndHold(getItemRow(page, 'Buy stamps'));
+  await getButton(page, 'Duplicate').tap({ trial: true });
+  const { x, y, width, height } = (await getButton(page, 'Duplicate').boundingBox())!;
+
+  await page.mouse.dblclick(x + width / 2, y + height / 2);
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(getItemRow(page, 'Buy stamps')).toHaveCount(2);
 });

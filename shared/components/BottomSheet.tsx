@@ -1,7 +1,6 @@
 import {
   BottomSheetBackdrop,
   BottomSheetModal,
-  BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
@@ -13,13 +12,15 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { KeyboardController } from 'react-native-keyboard-controller';
+import { useWindowDimensions, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStore, useStore, type StoreApi } from 'zustand';
 import { GUTTER, MAX_CONTENT_WIDTH, Radius, Spacing } from '@/shared/constants/layout';
 import { SHEET_SPRING } from '@/shared/constants/motion';
 import { useBackButton } from '@/shared/hooks/useBackButton';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
+import { dismissKeyboard } from '@/shared/utils/keyboard';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 
 export const InsideBottomSheetContext = createContext(false);
@@ -74,6 +75,20 @@ export const SHEET_APPEARANCE = {
   handleComponent: Handle,
 } as const;
 
+interface DialogProps extends ViewProps {
+  /** A store, because the library passes no new props to the content of a closing sheet. */
+  presentationStore: StoreApi<{ isPresented: boolean }>;
+}
+
+/** Ignores touches while the sheet closes, so that a double tap runs an action once. */
+function Dialog({ presentationStore, style, ...props }: DialogProps): ReactElement {
+  const styles = useStyles();
+  const { isPresented } = useStore(presentationStore);
+  return (
+    <View role="dialog" aria-modal {...props} style={[style, !isPresented && styles.closing]} />
+  );
+}
+
 function PresentedSheet({
   isOpen,
   onClose,
@@ -86,26 +101,25 @@ function PresentedSheet({
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
-  const isPresentedRef = useRef(false);
+  const [presentationStore] = useState(() => createStore(() => ({ isPresented: false })));
   useBackButton(isOpen, onClose);
 
   useEffect(() => {
     if (!isOpen) return;
     const modal = modalRef.current;
-    isPresentedRef.current = true;
+    presentationStore.setState({ isPresented: true });
     // A keyboard that belongs to the screen below would cover the sheet.
-    void KeyboardController.dismiss();
+    dismissKeyboard();
     modal?.present();
     return () => {
-      isPresentedRef.current = false;
+      presentationStore.setState({ isPresented: false });
       modal?.dismiss();
     };
-  }, [isOpen]);
+  }, [isOpen, presentationStore]);
 
   const content = (
-    <View
-      role="dialog"
-      aria-modal
+    <Dialog
+      presentationStore={presentationStore}
       aria-label={title}
       onAccessibilityEscape={onClose}
       style={height ? styles.fixedContent : { paddingBottom: insets.bottom + Spacing.lg }}
@@ -116,7 +130,7 @@ function PresentedSheet({
         </Text>
       )}
       <InsideBottomSheetContext value>{children}</InsideBottomSheetContext>
-    </View>
+    </Dialog>
   );
 
   return (
@@ -129,13 +143,9 @@ function PresentedSheet({
       topInset={insets.top + Spacing.lg}
       backdropComponent={Backdrop}
       style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
-      onDismiss={() => isPresentedRef.current && onClose()}
+      onDismiss={() => presentationStore.getState().isPresented && onClose()}
     >
-      {height ? (
-        content
-      ) : (
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>
-      )}
+      {height ? content : <SheetScrollView>{content}</SheetScrollView>}
     </BottomSheetModal>
   );
 }
@@ -173,6 +183,7 @@ const useStyles = createThemedStyles((colors) => ({
     opacity: 0.4,
     backgroundColor: colors.controlBorder,
   },
+  closing: { pointerEvents: 'none' },
   fixedContent: { flex: 1 },
   title: { paddingHorizontal: GUTTER, paddingBottom: Spacing.md },
   body: { gap: Spacing.lg, paddingHorizontal: GUTTER },

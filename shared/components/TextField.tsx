@@ -1,24 +1,13 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import {
-  use,
-  useState,
-  type ComponentPropsWithRef,
-  type ComponentType,
-  type ReactElement,
-} from 'react';
+import { use, useState, type ComponentPropsWithRef, type ReactElement } from 'react';
 import { TextInput as NativeTextInput, View } from 'react-native';
 import { Radius, Spacing } from '@/shared/constants/layout';
 import { Typography, type TextVariant } from '@/shared/constants/typography';
 import { createThemedStyles, useTheme } from '@/shared/hooks/useTheme';
 import { InsideBottomSheetContext } from './BottomSheet';
+import { SheetTextInput } from './SheetTextInput';
 import { Text } from './Text';
 
-type NativeTextInputProps = ComponentPropsWithRef<typeof NativeTextInput>;
-
-// BottomSheetTextInput forwards its ref to a TextInput, but declares the ref as possibly undefined.
-const SheetTextInput = BottomSheetTextInput as ComponentType<NativeTextInputProps>;
-
-export interface TextInputProps extends NativeTextInputProps {
+export interface TextInputProps extends ComponentPropsWithRef<typeof NativeTextInput> {
   /** Read by screen readers; `TextField` also shows it. */
   label: string;
   variant?: TextVariant;

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { MIN_TOUCH_TARGET, Radius, Shadow, Spacing } from '@/shared/constants/layout';
@@ -12,6 +13,9 @@ import { Touchable } from './Touchable';
 
 /** Clears the tab bar and the companion input above it. */
 const BOTTOM_OFFSET = 136;
+
+/** Clears the toolbar or button that rides on the keyboard. */
+const KEYBOARD_OFFSET = 80;
 
 function ToastView({
   type,
@@ -52,11 +56,14 @@ const TOAST_CONFIG: ToastConfig = { notice: renderToast, error: renderToast, suc
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  // The library's `avoidKeyboard` works only on iOS.
+  const keyboardHeight = useKeyboardState((state) => state.height);
   return (
     <Toast
       config={TOAST_CONFIG}
       position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      avoidKeyboard={false}
+      bottomOffset={Math.max(insets.bottom + BOTTOM_OFFSET, keyboardHeight + KEYBOARD_OFFSET)}
       visibilityTime={TOAST_DURATION_MS}
     />
   );
