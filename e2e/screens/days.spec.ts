@@ -14,8 +14,11 @@ test('calendar and routines', async ({ openDevice }) => {
   await page.getByRole('button', { name: 'A great day' }).last().tap();
   await captureScreen(page, 'calendar/closed-day');
 
-  await page.getByRole('button', { name: 'Filter by type' }).tap();
+  await page.getByRole('button', { name: 'Filter the calendar' }).tap();
   await captureScreen(page, 'calendar/filter');
+  await page.getByRole('radio', { name: 'Moods' }).tap();
+  await captureScreen(page, 'calendar/moods', { includesOtherSizes: true });
+  await page.getByRole('button', { name: 'Filter the calendar' }).tap();
   await page.getByRole('radio', { name: 'Reminders' }).tap();
   await captureScreen(page, 'calendar/no-results');
 

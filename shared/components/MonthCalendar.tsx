@@ -166,5 +166,5 @@ const useStyles = createThemedStyles(() => ({
     justifyContent: 'center',
     borderRadius: Radius.md,
   },
-  marker: { flexDirection: 'row', alignItems: 'center', gap: 3, height: 13 },
+  marker: { flexDirection: 'row', alignItems: 'center', gap: 3, minHeight: 13 },
 }));

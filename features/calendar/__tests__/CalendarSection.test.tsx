@@ -44,8 +44,21 @@ it('filters the agenda by type', async () => {
   });
   await screen.findByText('Pay rent');
 
-  fireEvent.press(screen.getByLabelText('Filter by type'));
+  fireEvent.press(screen.getByLabelText('Filter the calendar'));
   fireEvent.press(await screen.findByLabelText('Events'));
 
   expect(await screen.findByText('No events on this day')).toBeOnTheScreen();
+});
+
+it('offers to close a past day that has no mood in the Moods view', async () => {
+  const { onNavigate } = await renderScreen(CalendarSection);
+  fireEvent.press(screen.getByLabelText('Filter the calendar'));
+  fireEvent.press(await screen.findByLabelText(/^Moods/));
+  fireEvent.press(screen.getByLabelText('Previous month'));
+
+  fireEvent.press(await screen.findByLabelText(/^Close this day/));
+
+  expect(onNavigate).toHaveBeenCalledWith(
+    expect.objectContaining({ name: 'DayClosing', params: { date: getMonthStart(today, -1) } }),
+  );
 });

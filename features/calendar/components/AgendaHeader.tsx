@@ -1,9 +1,12 @@
 import { formatCount, type CalendarDate } from '@dayleaf/core';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { DayCard } from '@/features/dayClosing/components/DayCard';
 import { DayCloseNote } from '@/features/dayClosing/components/DayCloseNote';
 import { findDayClose } from '@/repositories/dayCloses';
 import { useLocalQuery } from '@/services/hooks/useLocalQuery';
+import { Icon } from '@/shared/components/Icon';
 import { IconButton } from '@/shared/components/IconButton';
 import { Text } from '@/shared/components/Text';
 import { GUTTER, Spacing } from '@/shared/constants/layout';
@@ -13,11 +16,19 @@ import { formatDate } from '@/shared/utils/formatDate';
 interface AgendaHeaderProps {
   date: CalendarDate;
   itemCount: number;
+  /** Leads to day closing while the day has no mood. */
+  offersClosing: boolean;
   onAdd(): void;
 }
 
-export function AgendaHeader({ date, itemCount, onAdd }: AgendaHeaderProps): ReactElement {
+export function AgendaHeader({
+  date,
+  itemCount,
+  offersClosing,
+  onAdd,
+}: AgendaHeaderProps): ReactElement {
   const styles = useStyles();
+  const navigation = useNavigation();
   const { data: dayClose } = useLocalQuery({
     queryKey: ['dayClose', date],
     topics: ['dayClose'],
@@ -38,6 +49,15 @@ export function AgendaHeader({ date, itemCount, onAdd }: AgendaHeaderProps): Rea
         <IconButton icon="plus" label="Add on this day" variant="tinted" onPress={onAdd} />
       </View>
       {dayClose && <DayCloseNote dayClose={dayClose} />}
+      {dayClose === null && offersClosing && (
+        <DayCard
+          leading={<Icon name="moon" color="accent" />}
+          title="Close this day"
+          subtitle="Add a mood and a note"
+          trailingIcon="arrow-right"
+          onPress={() => navigation.navigate('DayClosing', { date })}
+        />
+      )}
     </>
   );
 }

@@ -2,44 +2,51 @@ import { getMonthStart, type CalendarDate } from '@dayleaf/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MoodFace } from '@/features/dayClosing/components/MoodFace';
-import { describeMood } from '@/features/dayClosing/utils/moods';
-import { loadCalendarMonth, type CalendarDay } from '@/repositories/calendar';
+import { describeMood, getMoodColors } from '@/features/dayClosing/utils/moods';
+import { loadCalendarMonth } from '@/repositories/calendar';
 import { useLocalQuery } from '@/services/hooks/useLocalQuery';
 import type { ItemType } from '@/shared/api/generated';
 import type { DayAppearance } from '@/shared/components/MonthCalendar';
 import { ITEM_TYPE_APPEARANCE } from '@/shared/constants/itemAppearance';
-import { Radius } from '@/shared/constants/layout';
+import { Radius, Spacing } from '@/shared/constants/layout';
 import { useTheme } from '@/shared/hooks/useTheme';
 import { useToday } from '@/shared/hooks/useToday';
 import { SwipeableMonth } from './SwipeableMonth';
 
+const MOOD_FACE_SIZE = 28;
+
 interface PlanMonthProps {
   selectedDate: CalendarDate;
   visibleTypes: ItemType[];
+  /** Marks each day with its mood in place of the type dots. */
+  showsMoods: boolean;
   onSelectDate(date: CalendarDate): void;
 }
 
-function DayMarker({ types, mood }: CalendarDay): ReactElement {
+function TypeDots({ types }: { types: ItemType[] }): ReactElement[] {
   const { colors } = useTheme();
+  return types.map((type) => (
+    <View
+      key={type}
+      style={[styles.dot, { backgroundColor: colors[ITEM_TYPE_APPEARANCE[type].color] }]}
+    />
+  ));
+}
+
+/** Keeps its height without a mood, so that all weeks are equally tall. */
+function MoodMarker({ mood }: { mood: number | null }): ReactElement {
   return (
-    <>
-      {mood !== null && (
-        <MoodFace mood={mood} size={13} color="accent" backgroundColor="accentBackground" />
-      )}
-      {types.map((type) => (
-        <View
-          key={type}
-          style={[styles.dot, { backgroundColor: colors[ITEM_TYPE_APPEARANCE[type].color] }]}
-        />
-      ))}
-    </>
+    <View style={styles.moodMarker}>
+      {mood !== null && <MoodFace mood={mood} size={MOOD_FACE_SIZE} {...getMoodColors(mood)} />}
+    </View>
   );
 }
 
-/** The month of `selectedDate`, with a dot for each type that a day holds and the mood of each closed day. */
+/** The month of `selectedDate`, with a dot for each type that a day holds. */
 export function PlanMonth({
   selectedDate,
   visibleTypes,
+  showsMoods,
   onSelectDate,
 }: PlanMonthProps): ReactElement {
   const { today, timeZone } = useToday();
@@ -57,7 +64,7 @@ export function PlanMonth({
     const labels = types.map((type) => ITEM_TYPE_APPEARANCE[type].pluralLabel);
     return {
       isSelected: date === selectedDate,
-      marker: <DayMarker types={types} mood={mood} />,
+      marker: showsMoods ? <MoodMarker mood={mood} /> : <TypeDots types={types} />,
       description: (mood === null ? labels : [...labels, describeMood(mood)]).join(', '),
     };
   }
@@ -74,4 +81,7 @@ export function PlanMonth({
   );
 }
 
-const styles = StyleSheet.create({ dot: { width: 5, height: 5, borderRadius: Radius.pill } });
+const styles = StyleSheet.create({
+  dot: { width: 5, height: 5, borderRadius: Radius.pill },
+  moodMarker: { height: MOOD_FACE_SIZE, marginVertical: Spacing.xxs },
+});

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { openQuickCapture } from '@/features/capture/quickCaptureStore';
 import { ItemList } from '@/features/items/components/ItemList';
 import { loadAgenda } from '@/repositories/calendar';
+import { ITEM_LIST_TOPICS } from '@/repositories/items';
 import { useLocalQuery } from '@/services/hooks/useLocalQuery';
 import type { ItemType } from '@/shared/api/generated';
 import { IconButton } from '@/shared/components/IconButton';
@@ -15,8 +16,11 @@ import { formatDate } from '@/shared/utils/formatDate';
 import { AgendaHeader } from '../components/AgendaHeader';
 import { PlanMonth } from '../components/PlanMonth';
 
-const TYPE_OPTIONS: Option<ItemType | null>[] = [
-  { value: null, label: 'Everything', icon: 'layers' },
+type CalendarFilter = 'all' | 'moods' | ItemType;
+
+const FILTER_OPTIONS: Option<CalendarFilter>[] = [
+  { value: 'all', label: 'Everything', icon: 'layers' },
+  { value: 'moods', label: 'Moods', description: 'How each closed day felt', icon: 'smile' },
   ...ITEM_TYPES.map((type) => ({
     ...ITEM_TYPE_APPEARANCE[type],
     value: type,
@@ -28,20 +32,22 @@ export function CalendarSection(): ReactElement {
   const { today, timeZone } = useToday();
   // Null follows today over midnight.
   const [pickedDate, setPickedDate] = useState<CalendarDate | null>(null);
-  const [selectedType, setSelectedType] = useState<ItemType | null>(null);
+  const [filter, setFilter] = useState<CalendarFilter>('all');
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const date = pickedDate ?? today;
+  const showsMoods = filter === 'moods';
+  const selectedType = filter === 'all' || showsMoods ? undefined : filter;
   const visibleTypes = selectedType ? [selectedType] : ITEM_TYPES;
   const filterLabel = selectedType && ITEM_TYPE_APPEARANCE[selectedType].pluralLabel;
 
   const { data, isError, refetch } = useLocalQuery({
     queryKey: ['agenda', date, timeZone],
-    topics: ['item', 'routineLog', 'boardElement', 'project'],
+    topics: [...ITEM_LIST_TOPICS, 'routineLog'],
     keepsPreviousData: true,
     load: (database) => loadAgenda(database, date, timeZone),
   });
   const entries = data?.filter(({ item }) => visibleTypes.includes(item.type));
-  const addItem = (): void => openQuickCapture({ dueDate: date, type: selectedType ?? undefined });
+  const addItem = (): void => openQuickCapture({ dueDate: date, type: selectedType });
 
   return (
     <>
@@ -52,8 +58,8 @@ export function CalendarSection(): ReactElement {
             <IconButton icon="calendar" label="Go to today" onPress={() => setPickedDate(null)} />
             <IconButton
               icon="sliders"
-              label="Filter by type"
-              variant={selectedType ? 'tinted' : 'outlined'}
+              label="Filter the calendar"
+              variant={filter === 'all' ? 'outlined' : 'tinted'}
               onPress={() => setIsFilterOpen(true)}
             />
           </>
@@ -67,9 +73,15 @@ export function CalendarSection(): ReactElement {
             <PlanMonth
               selectedDate={date}
               visibleTypes={visibleTypes}
-              onSelectDate={setPickedDate}
+              showsMoods={showsMoods}
+              onSelectDate={(newDate) => setPickedDate(newDate === today ? null : newDate)}
             />
-            <AgendaHeader date={date} itemCount={entries?.length ?? 0} onAdd={addItem} />
+            <AgendaHeader
+              date={date}
+              offersClosing={showsMoods && date <= today}
+              itemCount={entries?.length ?? 0}
+              onAdd={addItem}
+            />
           </>
         }
         emptyState={
@@ -86,9 +98,9 @@ export function CalendarSection(): ReactElement {
         title="Show on the calendar"
         isOpen={isFilterOpen}
         onClose={() => setIsFilterOpen(false)}
-        options={TYPE_OPTIONS}
-        selectedValue={selectedType}
-        onSelect={setSelectedType}
+        options={FILTER_OPTIONS}
+        selectedValue={filter}
+        onSelect={setFilter}
       />
     </>
   );

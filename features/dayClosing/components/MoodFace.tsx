@@ -35,8 +35,8 @@ export function MoodFace({
         d={EYES_PATH + MOUTH_PATHS[mood - 1]}
         fill="none"
         stroke={colors[color]}
-        // At least a point wide, however small the face.
-        strokeWidth={Math.max(2.2, 54 / size)}
+        // At least 1.5 points wide, however small the face.
+        strokeWidth={Math.max(2.2, 72 / size)}
         strokeLinecap="round"
         strokeLinejoin="round"
       />
