@@ -17,9 +17,9 @@ test('a to-do that is let go leaves Open, is absent from Completed and shows its
   await page.getByRole('dialog').getByRole('button', { name: 'Let go' }).tap();
 
   await expect(page.getByText('No to-dos right now')).toBeVisible();
-  await page.getByRole('radio', { name: 'Completed' }).tap();
+  await page.getByRole('tab', { name: 'Completed' }).tap();
   await expect(page.getByText('Nothing completed yet')).toBeVisible();
-  await page.getByRole('radio', { name: 'Let go' }).tap();
+  await page.getByRole('checkbox', { name: 'Let go' }).tap();
   await expect(row.getByText('No longer needed')).toBeVisible();
   await expect
     .poll(() => pullEntities(session, 'item'))

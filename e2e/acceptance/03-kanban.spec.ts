@@ -12,6 +12,6 @@ test('dragging a card to Done completes its to-do', async ({ openDevice }) => {
   await expect(getCard(page, 'Done', 'Renew passport')).toBeVisible();
   await expect.poll(() => pullEntities(session, 'item')).toMatchObject([{ status: 'done' }]);
   await page.goto('/plan/todos');
-  await page.getByRole('radio', { name: 'Completed' }).tap();
+  await page.getByRole('tab', { name: 'Completed' }).tap();
   await expect(page.getByRole('checkbox', { name: 'Renew passport' })).toBeChecked();
 });

@@ -23,9 +23,9 @@ test('item lists', async ({ openDevice }) => {
   await captureScreen(page, 'items/sort');
   await closeSheet(page);
 
-  await page.getByRole('radio', { name: 'Completed' }).tap();
+  await page.getByRole('tab', { name: 'Completed' }).tap();
   await captureScreen(page, 'items/todos-completed');
-  await page.getByRole('radio', { name: 'Let go' }).tap();
+  await page.getByRole('checkbox', { name: 'Let go' }).tap();
   await captureScreen(page, 'items/todos-let-go');
   await page.getByRole('tab', { name: 'Reminders' }).tap();
   await captureScreen(page, 'items/reminders');

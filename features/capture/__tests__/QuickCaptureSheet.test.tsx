@@ -1,4 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
+import { failWrites } from '@/dev/testing/failWrites';
 import { renderScreen } from '@/dev/testing/renderScreen';
 import { items } from '@/repositories/schema/entities';
 import { QuickCaptureSheet } from '../components/QuickCaptureSheet';
@@ -85,4 +88,49 @@ it('closes when the account changes', async () => {
   await act(() => signIn('theo@example.com', 'Theo'));
 
   expect(useQuickCaptureStore.getState().isOpen).toBe(false);
+});
+
+describe('when the write fails', () => {
+  it('reports it and keeps the text', async () => {
+    await failWrites(await openWithText('Buy stamps'));
+
+    pressButton('Add');
+
+    expect(await screen.findByText(/^Couldn't save/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(INPUT_LABEL)).toHaveDisplayValue('Buy stamps');
+  });
+
+  it('adds one to-do on the next attempt', async () => {
+    const context = await openWithText('Buy stamps');
+    const endFault = await failWrites(context);
+    pressButton('Add');
+    await screen.findByText(/^Couldn't save/);
+    await endFault();
+
+    pressButton('Add');
+
+    expect(await listAddedItems(context.database)).toMatchObject([{ title: 'Buy stamps' }]);
+  });
+});
+
+describe('the input', () => {
+  it('takes the focus at once when no keyboard is visible', async () => {
+    await openWithText('');
+
+    expect(screen.getByLabelText(INPUT_LABEL)).toHaveProp('autoFocus', true);
+  });
+
+  it("takes the focus only after another input's keyboard has hidden", async () => {
+    let finishHiding = () => {};
+    const keyboardHidden = new Promise<void>((resolve) => (finishHiding = resolve));
+    jest.mocked(KeyboardController.dismiss).mockReturnValue(keyboardHidden);
+    jest.mocked(KeyboardController.isVisible).mockReturnValueOnce(true);
+    const focusInput = jest.mocked(TextInput.prototype.focus).mockClear();
+    await openWithText('');
+    expect(focusInput).not.toHaveBeenCalled();
+
+    finishHiding();
+
+    await waitFor(() => expect(focusInput).toHaveBeenCalledTimes(1));
+  });
 });

@@ -21,7 +21,9 @@ const PLACEHOLDERS: Record<ItemType, string> = {
   event: 'Try “Dinner with Sam tomorrow 7pm”',
 };
 
-function getHint({ text, values, needsDate }: Capture): string | undefined {
+function getHint({ text, phrase, values, needsDate }: Capture): string | undefined {
+  if (needsDate && phrase.hasUnsupportedRecurrence)
+    return "A routine can't repeat that way. Pick a date, or choose Routine and set its days.";
   if (needsDate) return "That date isn't clear. Pick one, or remove it.";
   if (values.title === '') return undefined;
   if (isAlarmInPast(values)) return "That time has passed, so this won't ring.";

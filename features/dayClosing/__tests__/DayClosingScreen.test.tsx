@@ -1,5 +1,6 @@
 import { createDueFields } from '@dayleaf/core';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { failWrites } from '@/dev/testing/failWrites';
 import { renderScreen } from '@/dev/testing/renderScreen';
 import { findDayClose } from '@/repositories/dayCloses';
 import { getPreference } from '@/repositories/preferences';
@@ -34,6 +35,28 @@ it('finishes the day from a stored draft, and removes the draft', async () => {
   await screen.findByText('Day closed');
   expect(await findDayClose(database, date)).toMatchObject({ mood: 5, note: 'Good run' });
   expect(await getPreference(database, `dayClosingDraft:${date}`)).toBeNull();
+});
+
+it('leaves no draft when the day is finished straight after typing', async () => {
+  const { database } = await renderScreen(DayClosingScreen, { params: { date } });
+  fireEvent.changeText(await screen.findByLabelText('Note'), 'Good run');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Finish the day' }));
+  await screen.findByText('Day closed');
+  await screen.unmountAsync();
+
+  expect(await getPreference(database, `dayClosingDraft:${date}`)).toBeNull();
+});
+
+it('reports a failed write and keeps the note', async () => {
+  const context = await renderScreen(DayClosingScreen, { params: { date } });
+  fireEvent.changeText(await screen.findByLabelText('Note'), 'Good run');
+  await failWrites(context);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Finish the day' }));
+
+  expect(await screen.findByText(/^Couldn't save/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Good run');
 });
 
 it('keeps the note being typed when the day is closed elsewhere', async () => {

@@ -24,6 +24,7 @@ interface ClosingFormProps {
   review: DayReview;
   draft: ClosingDraft;
   onChangeDraft(changes: ClosingDraft): void;
+  onBeforeSave(): void;
   onClosed(result: ClosingResult): void;
 }
 
@@ -32,6 +33,7 @@ export function ClosingForm({
   review,
   draft,
   onChangeDraft,
+  onBeforeSave,
   onClosed,
 }: ClosingFormProps): ReactElement {
   const runCommand = useCommand();
@@ -48,6 +50,7 @@ export function ClosingForm({
 
   async function finishDay(): Promise<void> {
     setIsSaving(true);
+    onBeforeSave();
     const isSaved = await runCommand(async (database) => {
       await closeDay(database, { ...draft, date, timeZone, decisionsByItemId, mood });
       await saveClosingDraft(database, date, null);

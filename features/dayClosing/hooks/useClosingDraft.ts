@@ -1,9 +1,9 @@
 import type { CalendarDate } from '@dayleaf/core';
 import { useState } from 'react';
+import { useDraftWriter } from '@/features/items/hooks/useDraftWriter';
 import type { Database } from '@/repositories/database';
 import { getPreference, savePreference } from '@/repositories/preferences';
 import type { DayClosing } from '@/services/commands/dayClosing';
-import { useCommand } from '@/services/hooks/useCommand';
 import { useLocalQuery } from '@/services/hooks/useLocalQuery';
 
 /** Holds only what the user changed, so everything else keeps following sync. */
@@ -21,13 +21,15 @@ export function saveClosingDraft(
   return savePreference(database, getDraftKey(date), draft, 'draft');
 }
 
-/** Stores every change at once, so the draft survives leaving the screen and the app being killed. */
+/** The draft survives leaving the screen and the app being killed. */
 export function useClosingDraft(date: CalendarDate): {
   /** Undefined while loading. */
   draft: ClosingDraft | undefined;
   changeDraft(changes: ClosingDraft): void;
+  /** Call it before removing the stored draft, which a pending write would bring back. */
+  flushDraft(): void;
 } {
-  const runCommand = useCommand();
+  const draftWriter = useDraftWriter();
   const [editedDraft, setEditedDraft] = useState<ClosingDraft>();
   const {
     data: storedDraft,
@@ -45,8 +47,8 @@ export function useClosingDraft(date: CalendarDate): {
   function changeDraft(changes: ClosingDraft): void {
     const nextDraft = { ...draft, ...changes };
     setEditedDraft(nextDraft);
-    void runCommand((database) => saveClosingDraft(database, date, nextDraft));
+    draftWriter.scheduleWrite((database) => saveClosingDraft(database, date, nextDraft));
   }
 
-  return { draft, changeDraft };
+  return { draft, changeDraft, flushDraft: draftWriter.flushWrite };
 }

@@ -14,7 +14,7 @@ import { useClosingDraft } from '../hooks/useClosingDraft';
 
 function DayClosing({ date }: { date: CalendarDate }): ReactElement {
   const { timeZone } = useToday();
-  const { draft, changeDraft } = useClosingDraft(date);
+  const { draft, changeDraft, flushDraft } = useClosingDraft(date);
   const [result, setResult] = useState<ClosingResult>();
   const reviewQuery = useLocalQuery({
     queryKey: ['dayReview', date, timeZone],
@@ -30,6 +30,7 @@ function DayClosing({ date }: { date: CalendarDate }): ReactElement {
         review={reviewQuery.data}
         draft={draft}
         onChangeDraft={changeDraft}
+        onBeforeSave={flushDraft}
         onClosed={setResult}
       />
     );

@@ -1,6 +1,6 @@
 import { createDocument, createId, MAX_DOCUMENT_BYTES } from '@dayleaf/core';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createTestDevice } from '@/dev/testing/createTestDevice';
+import { failWrites } from '@/dev/testing/failWrites';
 import { renderScreen } from '@/dev/testing/renderScreen';
 import { getItemDraft } from '@/repositories/itemDrafts';
 import { items } from '@/repositories/schema/entities';
@@ -91,25 +91,22 @@ describe('saving', () => {
     expect(await screen.findByText(/over 1 MB/)).toBeOnTheScreen();
   });
 
-  it('keeps the text when the save fails', async () => {
-    const device = createTestDevice();
-    jest.spyOn(device.platform.crashReporter, 'reportError').mockImplementation(() => {});
-    const { database, onNavigate } = await renderScreen(ItemEditorScreen, {
-      device,
-      params: { type: 'todo' },
-    });
-    await typeText('Title', 'Visit the bank');
-    await database.runStatement(
-      "create trigger fail_insert before insert on items begin select raise(abort, 'disk full'); end",
-      [],
-    );
+  it.each(['Save', 'Back'])(
+    'reports a failed write on %s and keeps the text',
+    async (buttonName) => {
+      const context = await renderScreen(ItemEditorScreen, { params: { type: 'todo' } });
+      await typeText('Title', 'Visit the bank');
+      await failWrites(context);
 
-    await pressControl('Save');
+      await pressControl(buttonName);
 
-    expect(await screen.findByText(/^Couldn't save/)).toBeOnTheScreen();
-    expect(screen.getByDisplayValue('Visit the bank')).toBeOnTheScreen();
-    expect(onNavigate).not.toHaveBeenCalled();
-  });
+      expect(await screen.findByText(/^Couldn't save/)).toBeOnTheScreen();
+      expect(
+        screen.getByDisplayValue('Visit the bank', { includeHiddenElements: true }),
+      ).toBeOnTheScreen();
+      expect(context.onNavigate).not.toHaveBeenCalled();
+    },
+  );
 
   it('keeps the typed text when the stored item changes', async () => {
     const { database } = await openStoredItem();

@@ -1,5 +1,7 @@
 import { addCalendarDays, createChecklist, createDueFields, getCalendarDate } from '@dayleaf/core';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { create } from 'zustand';
+import { resetAppStateBeforeEach, setAppState } from '@/dev/testing/deviceState';
 import { renderScreen } from '@/dev/testing/renderScreen';
 import { MemosSection } from '@/features/memos/screens/MemosSection';
 import { items, routineLogs } from '@/repositories/schema/entities';
@@ -13,6 +15,8 @@ import { TodosSection } from '../screens/TodosSection';
 const TIME_ZONE = 'America/New_York';
 const getDate = (dayOffset: number) =>
   addCalendarDays(getCalendarDate(new Date(), TIME_ZONE), dayOffset);
+
+resetAppStateBeforeEach();
 
 function renderSection(Section, ...newItems: object[]) {
   return renderScreen(Section, {
@@ -51,7 +55,7 @@ describe('To-dos', () => {
 
     fireEvent.press(await screen.findByRole('checkbox', { name: 'Buy stamps' }));
     await screen.findByText('No to-dos right now');
-    fireEvent.press(screen.getByRole('radio', { name: 'Completed' }));
+    fireEvent.press(screen.getByRole('tab', { name: 'Completed' }));
 
     expect(await screen.findByRole('checkbox', { name: 'Buy stamps' })).toBeChecked();
   });
@@ -69,6 +73,48 @@ describe('To-dos', () => {
       { status: 'open' },
       { status: 'done' },
     ]);
+  });
+
+  it.each([
+    ['the app goes to the background', () => setAppState('background')],
+    ['its list closes', () => fireEvent.press(screen.getByRole('tab', { name: 'Completed' }))],
+  ])('writes a tick without the pause when %s', async (_name, interruptPause) => {
+    const { database } = await renderSection(TodosSection, {});
+    fireEvent.press(await screen.findByRole('checkbox', { name: 'Buy stamps' }));
+
+    interruptPause();
+
+    expect(await database.orm.select().from(items)).toMatchObject([{ status: 'done' }]);
+  });
+
+  it('writes both ticks when a row is recycled during the pause', async () => {
+    const useRowItem = create(() => ({ item: null }));
+    const RecycledRow = () => <ItemRow entry={{ ...useRowItem(), projectTitle: null }} />;
+    const { database } = await renderScreen(RecycledRow, {
+      seedDatabase: async (database) =>
+        useRowItem.setState({ item: await createItem(database, { type: 'todo', title: 'First' }) }),
+    });
+    const secondItem = await createItem(database, { type: 'todo', title: 'Second' });
+    fireEvent.press(screen.getByRole('checkbox', { name: 'First' }));
+
+    act(() => useRowItem.setState({ item: secondItem }));
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Second' }));
+
+    await waitFor(async () =>
+      expect(await database.orm.select().from(items)).toMatchObject([
+        { status: 'done' },
+        { status: 'done' },
+      ]),
+    );
+  });
+
+  it('returns to Open when the Let go filter is turned off', async () => {
+    await renderSection(TodosSection, {});
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Let go' }));
+
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Let go' }));
+
+    expect(screen.getByRole('tab', { name: 'Open' })).toBeSelected();
   });
 
   it('announces a past due date as overdue', async () => {
@@ -150,7 +196,7 @@ it('lists an archived reminder only under Archived', async () => {
   await renderSection(RemindersSection, { type: 'reminder', status: 'archived' });
   await screen.findByText('No reminders right now');
 
-  fireEvent.press(screen.getByRole('radio', { name: 'Archived' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Show archived' }));
 
   expect(await screen.findByText('Buy stamps')).toBeOnTheScreen();
 });

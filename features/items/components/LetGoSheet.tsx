@@ -8,6 +8,7 @@ import { Button } from '@/shared/components/Button';
 import { Chip, ChipRow } from '@/shared/components/Chip';
 import { Text } from '@/shared/components/Text';
 import { TextField } from '@/shared/components/TextField';
+import { quoteTitle } from '../utils/quoteTitle';
 
 const SUGGESTED_REASONS = ['Plans changed', 'Not worth the time', 'Someone else did it'];
 
@@ -57,8 +58,8 @@ function LetGoForm({
     <>
       <SheetBody>
         <Text color="textSecondary">
-          {itemTitle ? `“${itemTitle}”` : 'This'} closes without being finished. You can reopen it
-          any time.
+          {itemTitle ? quoteTitle(itemTitle) : 'This'} closes without being finished. You can reopen
+          it any time.
         </Text>
         <TextField
           label="Reason (optional)"

@@ -1,13 +1,12 @@
 import { normalizeSearchText } from '@dayleaf/core';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { listTagsByUsage } from '@/repositories/itemTags';
-import { useLocalQuery } from '@/services/hooks/useLocalQuery';
 import { BottomSheet, SheetBody, type SheetVisibility } from '@/shared/components/BottomSheet';
 import { Button } from '@/shared/components/Button';
 import { Chip } from '@/shared/components/Chip';
 import { TextField } from '@/shared/components/TextField';
 import { Spacing } from '@/shared/constants/layout';
+import { useTagsInUse } from '../hooks/useTagsInUse';
 import { appendTags, hasTag, tagsSchema } from '../utils/tags';
 
 const MAX_SUGGESTION_COUNT = 8;
@@ -25,11 +24,7 @@ interface TagsFormProps extends Omit<TagsSheetProps, 'isOpen'> {
 function TagsForm({ tags, onChange, onChangeText, onClose }: TagsFormProps): ReactElement {
   const [text, setText] = useState('');
   const [error, setError] = useState<string>();
-  const { data: tagsInUse = [] } = useLocalQuery({
-    queryKey: ['tagsByUsage'],
-    topics: ['item'],
-    load: listTagsByUsage,
-  });
+  const tagsInUse = useTagsInUse();
   const searchText = normalizeSearchText(text.trim().replace(/^#/, ''));
   const suggestions = tagsInUse
     .filter((tag) => !hasTag(tags, tag) && normalizeSearchText(tag).includes(searchText))

@@ -1,4 +1,3 @@
-import { truncateText } from '@dayleaf/core';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -6,8 +5,7 @@ import { listItemDrafts } from '@/repositories/itemDrafts';
 import { useLocalQuery } from '@/services/hooks/useLocalQuery';
 import { Banner } from '@/shared/components/Banner';
 import { GUTTER, Spacing } from '@/shared/constants/layout';
-
-const MAX_QUOTED_TITLE_LENGTH = 40;
+import { quoteTitle } from '../utils/quoteTitle';
 
 /** Leads back to edits that were unsaved when the app last stopped. */
 export function UnsavedDraftBanner(): ReactElement | null {
@@ -21,12 +19,14 @@ export function UnsavedDraftBanner(): ReactElement | null {
   const draft = drafts?.[0];
   if (!draft || !isFocused) return null;
 
-  const title = truncateText(draft.title.trim(), MAX_QUOTED_TITLE_LENGTH);
+  const title = draft.title.trim();
   return (
     <Banner
       tone="accent"
       icon="edit-3"
-      message={title ? `“${title}” isn't saved yet.` : "You have a draft that isn't saved yet."}
+      message={
+        title ? `${quoteTitle(title)} isn't saved yet.` : "You have a draft that isn't saved yet."
+      }
       action={{
         label: 'Continue',
         onPress: () => navigation.navigate('ItemEditor', { itemId: draft.itemId }),

@@ -1,5 +1,5 @@
 import { isCompletableType } from '@dayleaf/core';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import type { Database } from '@/repositories/database';
 import type { ItemListEntry } from '@/repositories/items';
 import { completeItem, reopenItem } from '@/services/commands/items';
@@ -10,6 +10,7 @@ import { useToday } from '@/shared/hooks/useToday';
 import { playLightHaptic } from '@/shared/utils/haptics';
 import { showToast } from '@/shared/utils/toast';
 import { ItemOperations } from '../utils/itemOperations';
+import { useDeferredTask } from './useDeferredTask';
 
 export interface RowCompletion {
   isCompletable: boolean;
@@ -37,8 +38,7 @@ export function useRowCompletion(entry: ItemListEntry): RowCompletion {
   const isDone = occurrence ? occurrence.isDone : item.status === 'done';
   const entryKey = [item.id, occurrence?.date, isDone].join();
   const [completingKey, setCompletingKey] = useState<string | null>(null);
-  // Never cleared on unmount: a row that scrolls away during the pause is still completed.
-  const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const deferredSave = useDeferredTask(COMPLETION_PAUSE_MS + FADE_DURATION_MS);
   const isCompleting = completingKey === entryKey;
   if (completingKey !== null && !isCompleting) setCompletingKey(null);
 
@@ -55,14 +55,16 @@ export function useRowCompletion(entry: ItemListEntry): RowCompletion {
         undoMessage: ItemOperations.reopen.undoMessage,
       });
     } else if (isCompleting) {
-      clearTimeout(timerRef.current);
+      deferredSave.cancelTask();
       setCompletingKey(null);
     } else if (occurrence && occurrence.date > today) {
       showToast('You can tick this off when the day comes.');
     } else {
       playLightHaptic();
       setCompletingKey(entryKey);
-      timerRef.current = setTimeout(saveCompletion, COMPLETION_PAUSE_MS + FADE_DURATION_MS);
+      // A recycled row may still hold the tick of its previous entry.
+      deferredSave.flushTask();
+      deferredSave.scheduleTask(saveCompletion);
     }
   }
 

@@ -10,7 +10,7 @@ import { SectionHeader } from '@/shared/components/SectionedScreen';
 import { useToday } from '@/shared/hooks/useToday';
 import { ItemList } from '../components/ItemList';
 import { ItemsEmptyState } from '../components/ItemsEmptyState';
-import { StatusFilter } from '../components/StatusFilter';
+import { StatusTabs } from '../components/StatusTabs';
 import { useItemCountLabel } from '../hooks/useItemCountLabel';
 import { DEFAULT_SORT_ORDERS } from '../utils/sortOrders';
 
@@ -37,7 +37,7 @@ export function RemindersSection(): ReactElement {
         label={countLabel}
         actions={<IconButton icon="plus" label="New reminder" onPress={addReminder} />}
       />
-      <StatusFilter selectedStatus={status} onSelect={setStatus} />
+      <StatusTabs selectedStatus={status} onSelect={setStatus} />
       <ItemList
         key={status}
         query={query}

@@ -11,7 +11,7 @@ import { SectionHeader } from '@/shared/components/SectionedScreen';
 import { useToday } from '@/shared/hooks/useToday';
 import { ItemList } from '../components/ItemList';
 import { ItemsEmptyState } from '../components/ItemsEmptyState';
-import { StatusFilter } from '../components/StatusFilter';
+import { StatusTabs } from '../components/StatusTabs';
 import { useItemCountLabel } from '../hooks/useItemCountLabel';
 import { DEFAULT_SORT_ORDERS } from '../utils/sortOrders';
 
@@ -46,7 +46,7 @@ export function TodosSection(): ReactElement {
           <IconButton icon="sliders" label="Sort" onPress={() => setIsSortSheetOpen(true)} />
         }
       />
-      <StatusFilter selectedStatus={status} onSelect={setStatus} />
+      <StatusTabs selectedStatus={status} onSelect={setStatus} />
       <ItemList
         key={`${status}:${sortOrder}`}
         query={query}

@@ -2,14 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { ArchiveFilter, type ArchiveStatus } from '@/features/items/components/ArchiveFilter';
 import { ItemsEmptyState } from '@/features/items/components/ItemsEmptyState';
-import { StatusFilter } from '@/features/items/components/StatusFilter';
 import { useItemCountLabel } from '@/features/items/hooks/useItemCountLabel';
 import { loadItemPage } from '@/repositories/itemPages';
 import { usePagedLocalQuery } from '@/services/hooks/useLocalQuery';
-import type { ItemStatus } from '@/shared/api/generated';
 import { IconButton } from '@/shared/components/IconButton';
-import type { Option } from '@/shared/components/OptionSheet';
 import { QueryView } from '@/shared/components/QueryView';
 import { SectionHeader } from '@/shared/components/SectionedScreen';
 import { GUTTER, MAX_CONTENT_WIDTH, Spacing } from '@/shared/constants/layout';
@@ -18,10 +16,6 @@ import { CARD_MARGIN, MemoCard } from '../components/MemoCard';
 
 const MIN_COLUMN_WIDTH = 150;
 const MAX_COLUMN_COUNT = 3;
-const STATUS_OPTIONS: Option<ItemStatus>[] = [
-  { value: 'open', label: 'Current' },
-  { value: 'archived', label: 'Archived' },
-];
 
 function useColumnCount(): number {
   const { width, fontScale } = useWindowDimensions();
@@ -35,7 +29,7 @@ export function MemosSection(): ReactElement {
   const navigation = useNavigation();
   const { timeZone } = useToday();
   const columnCount = useColumnCount();
-  const [status, setStatus] = useState<ItemStatus>('open');
+  const [status, setStatus] = useState<ArchiveStatus>('open');
   const countLabel = useItemCountLabel('memo', status);
   const query = usePagedLocalQuery({
     queryKey: ['memos', status, timeZone],
@@ -51,7 +45,7 @@ export function MemosSection(): ReactElement {
         label={countLabel}
         actions={<IconButton icon="plus" label="New memo" onPress={addMemo} />}
       />
-      <StatusFilter options={STATUS_OPTIONS} selectedStatus={status} onSelect={setStatus} />
+      <ArchiveFilter selectedStatus={status} onSelect={setStatus} />
       <FlashList
         key={`${status}:${columnCount}`}
         masonry

@@ -3,9 +3,9 @@ import { getRoutineDayState } from '@dayleaf/core/routines';
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
+import { ArchiveFilter, type ArchiveStatus } from '@/features/items/components/ArchiveFilter';
 import { listRoutineProgress, type RoutineProgress } from '@/repositories/routines';
 import { useLocalQuery } from '@/services/hooks/useLocalQuery';
-import { Chip, ChipRow } from '@/shared/components/Chip';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { IconButton } from '@/shared/components/IconButton';
 import { QueryView } from '@/shared/components/QueryView';
@@ -25,9 +25,10 @@ function describeProgress(routines: RoutineProgress[], today: CalendarDate): str
 export function RoutinesSection(): ReactElement {
   const navigation = useNavigation();
   const { today } = useToday();
-  const [showsArchived, setShowsArchived] = useState(false);
+  const [status, setStatus] = useState<ArchiveStatus>('open');
+  const showsArchived = status === 'archived';
   const query = useLocalQuery({
-    queryKey: ['routines', showsArchived, today],
+    queryKey: ['routines', status, today],
     topics: ['item', 'routineLog'],
     // A routine that ended in any other way is listed with the archived ones.
     load: (database) =>
@@ -43,7 +44,8 @@ export function RoutinesSection(): ReactElement {
     <EmptyState
       icon="archive"
       title="No archived routines"
-      message="Archive a routine to stop it and keep its history."
+      message="Archive a routine to pause it. Its history and streak are kept."
+      action={{ label: 'Back to your routines', onPress: () => setStatus('open') }}
     />
   ) : (
     <EmptyState
@@ -60,20 +62,7 @@ export function RoutinesSection(): ReactElement {
         label={query.data ? describeProgress(query.data, today) : ''}
         actions={<IconButton icon="plus" label="New routine" onPress={addRoutine} />}
       />
-      <ChipRow>
-        <Chip
-          role="radio"
-          label="Active"
-          isSelected={!showsArchived}
-          onPress={() => setShowsArchived(false)}
-        />
-        <Chip
-          role="radio"
-          label="Archived"
-          isSelected={showsArchived}
-          onPress={() => setShowsArchived(true)}
-        />
-      </ChipRow>
+      <ArchiveFilter selectedStatus={status} onSelect={setStatus} />
       <QueryView query={query}>
         {(routines) => (
           <FlashList

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { listTagsByUsage } from '@/repositories/itemTags';
-import { useLocalQuery } from '@/services/hooks/useLocalQuery';
+import { useTagsInUse } from '@/features/items/hooks/useTagsInUse';
 import { Chip } from '@/shared/components/Chip';
 import { ChipGroup } from './ChipGroup';
 
@@ -13,11 +12,7 @@ interface TagChipsProps {
 
 export function TagChips({ selectedTag, onSelect }: TagChipsProps): ReactElement | null {
   const [visibleCount, setVisibleCount] = useState(TAG_PAGE_SIZE);
-  const { data: tags = [] } = useLocalQuery({
-    queryKey: ['searchTags'],
-    topics: ['item'],
-    load: listTagsByUsage,
-  });
+  const tags = useTagsInUse();
   if (tags.length === 0) return null;
   return (
     <ChipGroup label="Tags">

@@ -18,6 +18,8 @@ export function useOpenSearchResult(
         return navigation.navigate('PageEditor', { pageId: entityId });
       case 'project':
         return navigation.navigate('Project', { projectId: entityId });
+      case 'routine':
+        return navigation.navigate('Routine', { itemId: entityId });
       case 'dayClose':
         return navigation.navigate('DayClosing', { date });
       default:
