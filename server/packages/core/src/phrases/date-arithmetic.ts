@@ -7,7 +7,9 @@ import {
   getWeekday,
   getWeekStart,
   type CalendarDate,
+  type WallClockTime,
 } from '../calendar-date';
+import { getCalendarDate, getWallClockTime } from '../time-zone';
 import type { Duration } from './vocabulary/duration';
 
 export const [SUNDAY, MONDAY, THURSDAY, FRIDAY, SATURDAY] = [0, 1, 4, 5, 6];
@@ -16,6 +18,7 @@ const [MIN_YEAR, MAX_YEAR] = [1900, 2199];
 // February 29 can be eight years away.
 const YEAR_OFFSETS = [0, 1, 2, 3, 4, 5, 6, 7, 8];
 const DAYS_PER_MONTH = 30;
+const MILLISECONDS_PER_MINUTE = 60_000;
 
 /** The day from which an incomplete date is resolved, and whether forwards (1) or backwards (-1). */
 export interface DateOrigin {
@@ -107,4 +110,14 @@ export function addDuration(
   const dayOfMonth = Math.min(getDayOfMonth(date), getDayOfMonth(getMonthEnd(monthStart)));
   const shiftedDate = addCalendarDays(monthStart, dayOfMonth - 1 + sign * dayCount);
   return addWorkdays(shiftedDate, sign * duration.workdays);
+}
+
+/** Returns the date and time in `timeZone` once `minutes` have elapsed from `instant`. */
+export function addElapsedMinutes(
+  instant: Date,
+  minutes: number,
+  timeZone: string,
+): { date: CalendarDate; time: WallClockTime } {
+  const result = new Date(instant.getTime() + minutes * MILLISECONDS_PER_MINUTE);
+  return { date: getCalendarDate(result, timeZone), time: getWallClockTime(result, timeZone) };
 }

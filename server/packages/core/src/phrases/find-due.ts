@@ -1,11 +1,13 @@
 import { addCalendarDays, type CalendarDate, type WallClockTime } from '../calendar-date';
-import { getCalendarDate, getWallClockTime } from '../time-zone';
+import { getCalendarDate, getWallClockTime, toInstant } from '../time-zone';
+import { addElapsedMinutes } from './date-arithmetic';
 import { findExplicitZone, type ExplicitZone } from './explicit-zone';
 import { findFragments } from './find-fragments';
 import type { Fragment, LocatedFragment, PhraseReference } from './fragment';
 import { areAdjacent } from './refiners/ambiguity';
 import { formatMinuteOfDay, MINUTES_PER_DAY, resolveMinuteOfDay } from './resolve-time';
 import type { Span } from './spans';
+import { findTimeOffset } from './time-offset';
 import type { DayPeriod } from './vocabulary/calendar';
 import { getMinuteOfDay, isValidClockTime, parseClockTime } from './vocabulary/clock';
 
@@ -101,19 +103,34 @@ function resolveDateAndTime(
   return { date: dueDate, time: hasPassed && !time ? null : dueTime };
 }
 
+function applyTimeOffset(text: string, due: DuePhrase, timeZone: string): DuePhrase {
+  if (!due.date || !due.time) return due;
+  const offset = findTimeOffset(text, due.spans);
+  if (!offset) return due;
+  return {
+    ...due,
+    ...addElapsedMinutes(toInstant(due.date, due.time, timeZone), offset.minutes, timeZone),
+    spans: [...due.spans, offset],
+  };
+}
+
+function createReference({ referenceTime, timeZone, locale, isPast }: DueOptions): PhraseReference {
+  const instant = new Date(referenceTime);
+  const today = getCalendarDate(instant, timeZone);
+  return { instant, today, timeZone, locale, direction: isPast ? -1 : 1 };
+}
+
+/** Finds every date in `text` that exists, in order. */
+export function findDates(text: string, options: PhraseOptions): (Span & { date: CalendarDate })[] {
+  return findFragments(text, createReference(options)).flatMap(({ date, start, end }) =>
+    date ? { date, start, end } : [],
+  );
+}
+
 /** Finds the one date and time that `text` is due. `text` has single spaces and straight apostrophes. */
 export function findDue(text: string, options: DueOptions): DuePhrase {
-  const { timeZone, locale, isPast = false, recurrence } = options;
-  const instant = new Date(options.referenceTime);
-  const today = getCalendarDate(instant, timeZone);
-  const reference: PhraseReference = {
-    instant,
-    today,
-    timeZone,
-    locale,
-    direction: isPast ? -1 : 1,
-  };
-
+  const { timeZone, isPast = false, recurrence } = options;
+  const reference = createReference(options);
   const fragments = findFragments(text, reference);
   const dateFragment = selectDateFragment(text, fragments);
   const candidates = fragments.filter(
@@ -145,10 +162,11 @@ export function findDue(text: string, options: DueOptions): DuePhrase {
     parts.time && !isValidClockTime(parts.time)
       ? { date: null, time: null }
       : resolveDateAndTime(text, parts, reference, !isPast && !recurrence);
-  return {
+  const duePhrase = {
     ...due,
     hasExplicitDate: dateFragment !== undefined,
     isUnresolved: spans.length > 0 && due.date === null,
     spans,
   };
+  return applyTimeOffset(text, duePhrase, timeZone);
 }

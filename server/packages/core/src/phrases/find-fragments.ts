@@ -13,12 +13,14 @@ import { MONTH_DAY_PARSERS } from './parsers/month-day';
 import { NUMERIC_DATE_PARSERS } from './parsers/numeric-date';
 import { OFFSET_PARSERS } from './parsers/offset';
 import { SPOKEN_TIME_PARSERS } from './parsers/spoken-time';
+import { VAGUE_DATE_PARSERS } from './parsers/vague-date';
 import { WEEKDAY_PARSERS } from './parsers/weekday';
 import { ambiguityRefiner } from './refiners/ambiguity';
 import { anchoredOffsetRefiner } from './refiners/anchored-offset';
 import { datePairRefiner } from './refiners/date-pair';
 import { overlapRefiner } from './refiners/overlap';
 import { prepositionRefiner } from './refiners/preposition';
+import { workTitleRefiner } from './refiners/work-title';
 
 // When two parsers match the same words, the earlier one wins.
 const PARSERS = [
@@ -29,6 +31,7 @@ const PARSERS = [
   ...CALENDAR_PERIOD_PARSERS,
   holidayParser,
   ...OFFSET_PARSERS,
+  ...VAGUE_DATE_PARSERS,
   ...SPOKEN_TIME_PARSERS,
   ...CLOCK_TIME_PARSERS,
 ];
@@ -36,6 +39,7 @@ const PARSERS = [
 // An anchored offset grows over words that another result may hold, so overlaps are removed again.
 const REFINERS = [
   overlapRefiner,
+  workTitleRefiner,
   ambiguityRefiner,
   anchoredOffsetRefiner,
   overlapRefiner,

@@ -10,7 +10,12 @@ import {
 } from './vocabulary/calendar';
 import { endsClause, followsDeterminer, getSurroundings } from './vocabulary/context';
 import { CARDINAL, ORDINAL, parseNumberPhrase } from './vocabulary/numbers';
-import { createPattern, createWordPattern, findAllMatches } from './vocabulary/pattern';
+import {
+  createAlternation,
+  createPattern,
+  createWordPattern,
+  findAllMatches,
+} from './vocabulary/pattern';
 
 type Frequency = Pick<RecurrenceRule, 'freq' | 'interval' | 'days'>;
 
@@ -45,10 +50,21 @@ const FREQUENCIES: [RegExp, Frequency][] = [
   [createPattern`da(?:y|ily)|${DAY_PERIOD}`, { freq: 'daily', interval: 1, days: [] }],
 ];
 
-const EVERY_PHRASE = createWordPattern`(?:${EVERY}|(?:on )?(alternate))(?: single)? (?:(other|${ORDINAL}|${CARDINAL}) )?(?:${WEEKDAY_LIST}|${UNIT}s?)${PERIOD_SUFFIX}|${EVERY}(?= ${MONTH} \d| \w+ (?:of )?${MONTH}\b)`;
+const EVERY_UNIT = `(?:${EVERY}|(?:on )?(alternate))(?: single)? (?:(other|${ORDINAL}|${CARDINAL}) )?(?:${WEEKDAY_LIST}|${UNIT}s?)${PERIOD_SUFFIX}`;
+// Only the "every" of "every May 3" is matched, which leaves the date to start the rule.
+const EVERY_YEARLY_DATE = String.raw`${EVERY}(?= ${MONTH} \d| \w+ (?:of )?${MONTH}\b)`;
+const EVERY_PHRASE = createWordPattern`${EVERY_UNIT}|${EVERY_YEARLY_DATE}`;
 const EVERY_DAY_OF_MONTH = createWordPattern`${EVERY} ${ORDINAL}(?:${SEPARATOR}${ORDINAL}){0,5}(?: of the month)?`;
-const ADVERB_PHRASE = createWordPattern`(?:repeat(?:s|ing)? )?(?:daily|everyday|nightly|(?:bi-?)?weekly|fortnightly|monthly|quarterly|yearly|annually)|once (?:an?|per) ${UNIT}|(?:on |at )?(?:(?:weekday|workday|weekend|weeknight)(?:s| ${DAY_PERIOD}s)|(?=[a-z]{3,6}day(?:s| ${DAY_PERIOD}s)|${WEEKDAY}(?:/|, ?${WEEKDAY},? (?:and )?)${WEEKDAY})${WEEKDAY_LIST}(?! from (?:now|today))${PERIOD_SUFFIX})`;
-const NTH_WEEKDAY_OF_MONTH = createWordPattern`(?:${ORDINAL}|last) (?:${WEEKDAY}|(?:business |working |week)day) (?:of|in) (?:every|each|the) month`;
+
+const FREQUENCY_ADVERB = createAlternation(
+  'daily, everyday, nightly, (?:bi-?)?weekly, fortnightly, monthly, quarterly, yearly, annually',
+);
+const PLURAL_ENDING = `(?:s| ${DAY_PERIOD}s)`;
+const PLURAL_DAY_GROUP = `(?:weekday|workday|weekend|weeknight)${PLURAL_ENDING}`;
+// Weekdays repeat without "every" when they are plural, slashed ("Mon/Wed") or at least three.
+const REPEATING_LIST_START = `[a-z]{3,6}day${PLURAL_ENDING}|${WEEKDAY}(?:/|,? ?${WEEKDAY},? (?:and )?)${WEEKDAY}`;
+const REPEATING_WEEKDAYS = `(?=${REPEATING_LIST_START})${WEEKDAY_LIST}(?! from (?:now|today))${PERIOD_SUFFIX}`;
+const ADVERB_PHRASE = createWordPattern`(?:repeat(?:s|ing)? )?${FREQUENCY_ADVERB}|once (?:an?|per) ${UNIT}|(?:on |at )?(?:${PLURAL_DAY_GROUP}|${REPEATING_WEEKDAYS})`;
 
 const WEEKDAYS_PHRASE = createWordPattern`(?:(except|but|apart from|excluding) (?:for )?)?(?:on )?(${WEEKDAY_LIST})`;
 const WEEKDAY_OR_RANGE = createPattern`\b(${WEEKDAY})s?\b(?:${RANGE}(${WEEKDAY}))?`;
@@ -117,9 +133,7 @@ function findSeparateDays(
   };
 }
 
-/** Finds how `text` repeats. A rule cannot express "the first Monday of every month", which is left as a date. */
 export function findRecurrence(text: string): RecurrencePhrase | null {
-  if (NTH_WEEKDAY_OF_MONTH.test(text)) return null;
   const match = EVERY_PHRASE.exec(text) ?? findStandaloneMatch(text, ADVERB_PHRASE);
   if (!match) {
     const dayMatch = findStandaloneMatch(text, EVERY_DAY_OF_MONTH);

@@ -1,5 +1,5 @@
-export { addDuration } from './date-arithmetic';
-export { findDue, type DuePhrase } from './find-due';
+export { addDuration, addElapsedMinutes } from './date-arithmetic';
+export { findDates, findDue } from './find-due';
 export { parseLeadIn, removeCourtesies } from './lead-in';
 export { removeSpans } from './spans';
 export { MONTH, parseMonth, parsePeriodOffset } from './vocabulary/calendar';

@@ -6,11 +6,13 @@ export type PhraseItemType = 'todo' | 'routine' | 'memo' | 'reminder' | 'event';
 const COURTESY_PREFIX = createPattern`^(?:${createAlternation(`
   (?:hey|hi|hello)(?: there| dayleaf)?, ok(?:ay)?, oh, also, and, then, just, actually, please, pls, plz,
   kindly, (?:can|could|would|will) (?:you|u), i(?:['’]d| would) like you to, i (?:want|need) you to`)}[,!.]? ){1,6}`;
-const COURTESY_SUFFIX = /(?:,? (?:please|pls|plz)|[,.!] (?:thanks|thank you|thx))[.!?]?$/i;
+const COURTESY_SUFFIX =
+  /(?:,? (?:please|pls|plz)|(?:[,.!]|(?<=\?)) (?:thanks|thank you|thx))[.!?]?$/i;
 
-const CREATE =
-  '(?:(?:add|create|make|set(?: up)?|put(?: in)?|schedule|start|save|take|log|give|i need|i want)(?: me)? (?:an? |another )?(?:new |quick )?|new )';
-const NAMING = '(?: ?[:,–—-] ?| (?:to|that|about|for|of|called|named|titled|saying) | |$)';
+const CREATE_VERB = createAlternation(`
+  add, create, make, set(?: up)?, put(?: in)?, schedule, start, save, take, log, give, i need, i want`);
+const CREATE = `(?:${CREATE_VERB}(?: me)? (?:an? |another )?(?:new |quick )?|new )`;
+const NAMING = '(?: ?[:,–—-] ?| (?:too?|that|about|for|of|called|named|titled|saying) | |$)';
 const DESTINATION = '(?:to|on|in|into|onto|as) (?:my |the |an? )?';
 
 function createTypePrefix(nouns: string, otherWordings: string): RegExp {
@@ -51,7 +53,15 @@ const TYPE_WORDINGS: { type: PhraseItemType; prefix: RegExp; suffix: RegExp }[] 
     type: 'todo',
     prefix: createTypePrefix(
       'to[- ]?do(?: item)?|task',
-      `todo|(?:add|put) ${DESTINATION}(?:to[- ]?do )?list|(?:don['’]?t|do not) forget|(?:(?:i|we) )?(?:really |still |also )?(?:remember|make sure|need|have|want|ought)(?= to )|(?:i['’]ve )?got(?= to )|(?:i|we) (?:must|should|gotta)|gotta`,
+      createAlternation(`
+        todo,
+        (?:add|put) ${DESTINATION}(?:to[- ]?do )?list,
+        (?:don['’]?t|do not) forget,
+        (?:(?:i|we) )?(?:really |still |also )?(?:remember|make sure|need|have|want|ought)(?= to ),
+        (?:i['’]ve )?got(?= to ),
+        (?:i|we) (?:must|should|gotta),
+        i(?:['’]ll| will)(?! (?:not|be|never) ),
+        gotta`),
     ),
     suffix: createPattern` (?:(?:to|on|onto) (?:my|the) (?:(?:to[- ]?do |task |shopping |grocery )?list|to-?dos|tasks)|as a (?:to-?do|task))$`,
   },
@@ -63,7 +73,8 @@ const OBLIGATION = /^(?:i|we) (?:(?:need|have|want) to|must|should) /i;
 export function removeCourtesies(text: string): string {
   const request = text.replace(COURTESY_PREFIX, '');
   const wasQuestion = /\b(?:you|u)\b/i.test(text.slice(0, text.length - request.length));
-  return (wasQuestion ? request.replace(/\?$/, '') : request).replace(COURTESY_SUFFIX, '');
+  const bareRequest = request.replace(COURTESY_SUFFIX, '');
+  return wasQuestion ? bareRequest.replace(/\?$/, '') : bareRequest;
 }
 
 /** Separates words such as "remind me to" from the subject. `type` is null when `text` names none. */

@@ -11,6 +11,7 @@ import { findRecurrence, type RecurrencePhrase } from './find-recurrence';
 import { parseLeadIn, type PhraseItemType } from './lead-in';
 import { findPriority, findTags, type PhrasePriority } from './markers';
 import { getMatchSpan, maskSpans, removeSpans } from './spans';
+import { isUnsupportedRecurrence } from './unsupported-recurrence';
 import { findAllMatches } from './vocabulary/pattern';
 import { capitalizeTitle, collapseWhitespace, straightenApostrophes } from './wording';
 
@@ -27,6 +28,8 @@ export interface ParsedItemPhrase {
   tags: string[];
   routineRule: RecurrenceRule | null;
   hasUnresolvedDate: boolean;
+  /** No `routineRule` can express the repeat, so its words stay in `title` and the date is unresolved. */
+  hasUnsupportedRecurrence: boolean;
 }
 
 // Quotations, links and email addresses are taken literally.
@@ -63,16 +66,29 @@ export function parseItemPhrase(text: string, options: PhraseOptions): ParsedIte
   const markerSpans = [...tagSpans, ...prioritySpans];
   const undatedLeadIn = parseLeadIn(removeSpans(phrase, markerSpans));
   const titleWithDateText = capitalizeTitle(undatedLeadIn.subject);
-  const common = { titleWithDateText, priority, tags };
+  const undatedItem: ParsedItemPhrase = {
+    title: titleWithDateText,
+    titleWithDateText,
+    type: undatedLeadIn.type ?? 'todo',
+    dueDate: null,
+    dueTime: null,
+    priority,
+    tags,
+    routineRule: null,
+    hasUnresolvedDate: false,
+    hasUnsupportedRecurrence: false,
+  };
   // A date in a memo is part of what it says.
-  if (undatedLeadIn.type === 'memo') {
-    const noDate = { dueDate: null, dueTime: null, routineRule: null, hasUnresolvedDate: false };
-    return { ...common, ...noDate, type: 'memo', title: titleWithDateText };
-  }
+  if (undatedItem.type === 'memo') return undatedItem;
 
   const unmarkedText = maskSpans(searchText, markerSpans);
   const recurrence =
     findRecurrence(unmarkedText) ?? (undatedLeadIn.type === 'routine' ? DAILY : null);
+  if (isUnsupportedRecurrence(unmarkedText, recurrence, options)) {
+    const type = undatedItem.type === 'routine' ? 'todo' : undatedItem.type;
+    return { ...undatedItem, type, hasUnresolvedDate: true, hasUnsupportedRecurrence: true };
+  }
+
   const recurrenceSpans = recurrence?.spans ?? [];
   const due = findDue(maskSpans(unmarkedText, recurrenceSpans), { ...options, recurrence });
   const leadIn = parseLeadIn(
@@ -80,7 +96,7 @@ export function parseItemPhrase(text: string, options: PhraseOptions): ParsedIte
   );
   const routineRule = recurrence && createRoutineRule(recurrence, due, options);
   return {
-    ...common,
+    ...undatedItem,
     title: capitalizeTitle(leadIn.subject),
     type: routineRule ? 'routine' : (leadIn.type ?? 'todo'),
     dueDate: due.isUnresolved ? null : (routineRule?.startDate ?? due.date),

@@ -8,6 +8,7 @@ const DATES = [
   ['day after tomorrow', '2027-03-12'],
   ['on Friday', '2027-03-12'],
   ['weds', '2027-03-17'],
+  ['wendsday', '2027-03-17'],
   ['sat', '2027-03-13'],
   ['this Wednesday', '2027-03-10'],
   ['next Friday', '2027-03-19'],
@@ -71,6 +72,8 @@ const TIMES = [
   ['in 20 mins', '2027-03-10', '10:20'],
   ['in an hour and a half', '2027-03-10', '11:30'],
   ['in 1h15', '2027-03-10', '11:15'],
+  ['2 hours before 5pm', '2027-03-10', '15:00'],
+  ['90 minutes after Friday 11pm', '2027-03-13', '00:30'],
   ['at 3pm PST', '2027-03-10', '18:00'],
   ['March 20 at 4pm London time', '2027-03-20', '12:00'],
 ];
@@ -105,6 +108,7 @@ it.each([
   'Sit in the sun',
   'Research sat nav options',
   'Watch Saturday Night Live',
+  'Watch 28 Days Later',
   'Black Friday deals',
   'Buy Easter eggs',
   'Read today’s paper',
@@ -138,6 +142,9 @@ it.each([
   'at 25:00',
   'this snarkday',
   'Monday the 11th',
+  'Monday, March 12',
+  'in 2-3 days',
+  'by the end of summer',
 ])('leaves "%s" unresolved', (words) => {
   expect(parseItemPhrase(`Call Ines ${words}`, OPTIONS)).toMatchObject({
     dueDate: null,

@@ -13,6 +13,7 @@ it.each([
   ['iPad repair (Friday)', 'todo', 'iPad repair'],
   ['Put the recital on my calendar Friday', 'event', 'The recital'],
   ['Note: the code changes on Friday', 'memo', 'The code changes on Friday'],
+  ['Grant deadline April 5', 'todo', 'Grant deadline'],
   ['New habit: floss', 'routine', 'Floss'],
 ])('reads "%s" as the %s "%s"', (text, type, title) => {
   expect(parseItemPhrase(text, OPTIONS)).toMatchObject({ type, title });
@@ -53,6 +54,7 @@ it.each([
   ['on weekends', { freq: 'weekly', days: [0, 6] }],
   ['every day except Sunday', { freq: 'weekly', days: [1, 2, 3, 4, 5, 6] }],
   ['every other Monday', { freq: 'weekly', interval: 2, startDate: '2027-03-15' }],
+  ['fortnightly on Friday', { freq: 'weekly', interval: 2, days: [5], time: null }],
   ['weekly starting Friday', { freq: 'weekly', days: [], startDate: '2027-03-12' }],
   ['monthly on the 1st and 15th', { freq: 'monthly', days: [1, 15] }],
   ['on the last day of every month', { freq: 'monthly', days: [31] }],
@@ -62,5 +64,23 @@ it.each([
     type: 'routine',
     title: 'Swim',
     routineRule,
+  });
+});
+
+it.each([
+  'on the first Monday of every month',
+  'every last Friday',
+  'three times a week',
+  'every 2 hours',
+  'every day until Friday',
+  'daily for two weeks',
+  'every day at 8am and 8pm',
+])('keeps the unsupported repeat "%s" in the title and asks for a date', (words) => {
+  expect(parseItemPhrase(`Swim ${words}`, OPTIONS)).toMatchObject({
+    title: `Swim ${words}`,
+    dueDate: null,
+    routineRule: null,
+    hasUnresolvedDate: true,
+    hasUnsupportedRecurrence: true,
   });
 });

@@ -30,7 +30,7 @@ import { resolveYear, YEAR_SUFFIX } from './month-day';
 
 type Edge = 'start' | 'middle' | 'end';
 
-const MODIFIER = '(?:the )?(?:(?:this|next|nxt|current|coming|following|every|each) ){0,2}';
+const MODIFIER = '(?:the )?(?:(?:this|next|nxt|current|coming|following) ){0,2}';
 const MONTH_NAME = createWordPattern`(${MONTH})${YEAR_SUFFIX}`;
 const WEEKDAYS_BY_EDGE = { start: MONDAY, middle: 3, end: FRIDAY };
 
@@ -167,7 +167,7 @@ function pickNthDay(
 
 /** "First Thursday of next month", "last day of May". */
 const nthDayOfMonthParser: FragmentParser = {
-  pattern: createWordPattern`(?:(?:in )?the |every )?(${ORDINAL}|last|final) (${WEEKDAY}|(?:business |working |work ?|week)?day|weekend|week) (?:of |in )?(${MODIFIER}(?:month|${MONTH}${YEAR_SUFFIX}))`,
+  pattern: createWordPattern`(?:(?:in )?the )?(${ORDINAL}|last|final) (${WEEKDAY}|(?:business |working |work ?|week)?day|weekend|week) (?:of |in )?(${MODIFIER}(?:month|${MONTH}${YEAR_SUFFIX}))`,
   extract([, positionText = '', unit = '', monthText = ''], scope) {
     const position = parseNumberPhrase(positionText) || 'last';
     return {

@@ -15,12 +15,16 @@ import {
   isLabelOrQuantity,
   startsWithTaskVerb,
 } from '../vocabulary/context';
-import { createPattern, createWordPattern } from '../vocabulary/pattern';
+import { createPattern, createWordPattern, matchesAny } from '../vocabulary/pattern';
 
 const TIME_PREPOSITION =
   /(?:\b(?:at|around|by|before|after|until|till?|at about|at approx\w*) |@ ?)$/i;
-const NON_TIME_PREPOSITION =
-  /\b(?:look(?:ing)?|aim|priced?|valued|sell|cap|capped|retire|increase|decrease|reduce|raise|cut|multiply|divide|one|\d)(?: it)? (?:at|by) $|\b(?:increase|decrease|reduce|raise|lower|multiply|divide)\b.* by $|\b(?:thermostat|volume) at $/i;
+// "Look at 3", "priced at 5", "2 by 4", "raise the rent by 5", "thermostat at 19".
+const NON_TIME_PREPOSITIONS = [
+  /\b(?:look(?:ing)?|aim|priced?|valued|sell|cap|capped|retire|cut|one|\d)(?: it)? (?:at|by) $/i,
+  /\b(?:increase|decrease|reduce|raise|lower|multiply|divide)\b.* by $/i,
+  /\b(?:thermostat|volume) at $/i,
+];
 const MEASUREMENT_VERB = /\b(?:bake|roast|oven|preheat|cook|sell|price|buy|bid)\b/i;
 const SCRIPTURE_BEFORE = /\b(?:read|study|memori[sz]e|on) (?:john|mark|luke|matthew|james|acts) $/i;
 const DAY_PERIOD_AFTER = createPattern`^ (?:${TONIGHT}|in the [ap]m|(?:in the|this|at|${TOMORROW}|(?:on |this |next )?${WEEKDAY}) ${DAY_PERIOD})\b`;
@@ -66,7 +70,11 @@ const bareTimeParser: FragmentParser = {
     const time = parseClockTime(text);
     if (!isValidClockTime(time) || isLabelOrQuantity(scope) || followsDeterminer(scope))
       return null;
-    if (NON_TIME_PREPOSITION.test(before) || MONTH_BEFORE.test(before) || MONTH_AFTER.test(after))
+    if (
+      matchesAny(before, NON_TIME_PREPOSITIONS) ||
+      MONTH_BEFORE.test(before) ||
+      MONTH_AFTER.test(after)
+    )
       return null;
     const hasPreposition = TIME_PREPOSITION.test(before);
     if (!endsClause(scope) && !(hasPreposition && startsWithTaskVerb(after))) return null;

@@ -1,18 +1,21 @@
-import { getCalendarDate, getWallClockTime, toInstant } from '../../time-zone';
-import { addDuration } from '../date-arithmetic';
+import { getWallClockTime, toInstant } from '../../time-zone';
+import { addDuration, addElapsedMinutes } from '../date-arithmetic';
 import type { Fragment, FragmentParser, PhraseReference } from '../fragment';
 import { parseClockTime } from '../vocabulary/clock';
 import { endsClause } from '../vocabulary/context';
 import { DURATION, parseDurationPhrase } from '../vocabulary/duration';
 import { createWordPattern } from '../vocabulary/pattern';
 
-const MILLISECONDS_PER_MINUTE = 60_000;
 const APPROXIMATION =
   '(?:about|around|approx(?:imately)?|roughly|like|exactly|just|another|the next)';
 
-export function createInstantFragment(instant: Date, timeZone: string): Fragment {
-  const time = parseClockTime(getWallClockTime(instant, timeZone));
-  return { date: getCalendarDate(instant, timeZone), time: { ...time, hasMeridiem: true } };
+export function createInstantFragment(
+  instant: Date,
+  timeZone: string,
+  elapsedMinutes = 0,
+): Fragment {
+  const { date, time } = addElapsedMinutes(instant, elapsedMinutes, timeZone);
+  return { date, time: { ...parseClockTime(time), hasMeridiem: true } };
 }
 
 /** Days are calendar days and hours are elapsed time, which differ across a daylight saving change. */
@@ -27,8 +30,7 @@ function createOffsetFragment(
   const start =
     date === today ? instant : toInstant(date, getWallClockTime(instant, timeZone), timeZone);
   // Due times have no seconds, and rounding down would put "in 30 seconds" in the past.
-  const elapsedMs = sign * Math.ceil(duration.minutes - 1e-6) * MILLISECONDS_PER_MINUTE;
-  return createInstantFragment(new Date(start.getTime() + elapsedMs), timeZone);
+  return createInstantFragment(start, timeZone, sign * Math.ceil(duration.minutes - 1e-6));
 }
 
 /** "In half an hour", but not "in a second language" or "in a 3 day course". */

@@ -4,7 +4,11 @@ import { TOMORROW, TONIGHT } from '../vocabulary/calendar';
 import { getSurroundings } from '../vocabulary/context';
 import { createPattern } from '../vocabulary/pattern';
 
-const INTRODUCTION = String.raw`(?:\b(?:is|are|it's) )?(?:\b(?:due(?: date)?|deadline(?: is)?|scheduled|starting|starts|beginning):? )?(?:\b(?:some ?time|any ?time|early|later) )?`;
+// "Essay, deadline Friday" introduces a date, whereas "Essay deadline Friday" names the item.
+const DEADLINE_LABEL = '(?<=[,;(-] ?)deadline(?: is)?|deadline(?=:)';
+const DATE_LABEL = `due(?: date)?|${DEADLINE_LABEL}|scheduled|starting|starts|beginning`;
+const VAGUE_QUALIFIER = 'some ?time|any ?time|early|later';
+const INTRODUCTION = String.raw`(?:\b(?:is|are|it's) )?(?:\b(?:${DATE_LABEL}):? )?(?:\b(?:${VAGUE_QUALIFIER}) )?`;
 const PREPOSITION = String.raw`on or before|no later than|(?<!\b(?:stop|drop|swing|come|pop) )by|for|before|until|till?|from|around|at`;
 
 function createPrefixPattern(prepositions: string): RegExp {

@@ -1,13 +1,14 @@
 import { createAlternation } from './pattern';
 
+const MISSPELLED_WEEKDAY = '(?:t[ue]{1,2}se?|we[dens]{2,6}|th[urse]{2,4}|fir|sat[uer]{1,3})day';
 export const WEEKDAY = createAlternation(`
-  sunday, monday, tuesday, teusday, wednesday, wednsday, wensday, wedensday, thursday, thurday,
-  thrusday, friday, firday, saturday, saterday, sun, mon, tues?, weds?, thu(?:rs?)?, fri, sat`);
+  sunday, monday, tuesday, wednesday, thursday, friday, saturday, ${MISSPELLED_WEEKDAY},
+  sun, mon, tues?, weds?, thu(?:rs?)?, fri, sat`);
 export const MONTH = createAlternation(`
   jan(?:uary)?, feb(?:r?uary)?, mar(?:ch)?, apr(?:il)?, may, june?, july?, aug(?:ust)?,
   sep(?:t|tember)?, oct(?:ober)?, nov(?:ember)?, dec(?:ember)?`);
 export const TOMORROW = createAlternation(
-  'tomm?orr?ow?, tomorow, tomm?row, tmrw?, tmw, tmro, tomo, 2morr?ow?',
+  'tomm?orr?ow?, tomm?row, tmrw?, tmw, tmro, tomoz?, 2morr?ow?',
 );
 export const TONIGHT = createAlternation('tonight, tonite, 2nite, 2night');
 export const DAY_PERIOD = createAlternation('morning, afternoon, arvo, evening, night, nite');
@@ -35,7 +36,13 @@ export function parsePeriodOffset(text: string): number {
 export const DAY_PERIODS = ['morning', 'afternoon', 'evening', 'night'] as const;
 export type DayPeriod = (typeof DAY_PERIODS)[number];
 
+const DAY_PERIOD_PATTERNS: Record<DayPeriod, RegExp> = {
+  morning: /morning/i,
+  afternoon: /afternoon|arvo/i,
+  evening: /evening/i,
+  night: /(?<!fort)night|nite/i,
+};
+
 export function parseDayPeriod(text: string): DayPeriod | undefined {
-  const normalizedText = text.toLowerCase().replace('nite', 'night').replace('arvo', 'afternoon');
-  return DAY_PERIODS.find((period) => normalizedText.includes(period));
+  return DAY_PERIODS.find((period) => DAY_PERIOD_PATTERNS[period].test(text));
 }

@@ -20,7 +20,9 @@ const FUNCTION_WORD = createAlternation(`
   ${DAY_PERIOD}, ${WEEKDAY}s?, ${MONTH}`);
 
 const STARTS_WITH_TASK_VERB = createPattern`^ ?${TASK_VERB}(?![\w-])`;
-const CLAUSE_END = createPattern`^ ?(?:$|[,.;:!?()@–—${MASK_CHARACTER}](?!\d)|@|- )|^ ${FUNCTION_WORD}\b|^ (?:the )?\d{1,4}(?:[-/:]\d| ?[ap]m|st|nd|rd|th| ${MONTH}\b)`;
+const CLAUSE_PUNCTUATION = String.raw` ?(?:$|[,.;:!?()–—${MASK_CHARACTER}](?!\d)|@|- )`;
+const NUMERIC_DATE_OR_TIME = String.raw`(?:the )?\d{1,4}(?:[-/:]\d| ?[ap]m|st|nd|rd|th| ${MONTH}\b)`;
+const CLAUSE_END = createPattern`^(?:${CLAUSE_PUNCTUATION}| ${FUNCTION_WORD}\b| ${NUMERIC_DATE_OR_TIME})`;
 const LEADING_DAY = `(?:(?:on|this|next) )?(?:today|${TOMORROW}|${TONIGHT}|${WEEKDAY})(?: ${DAY_PERIOD})?`;
 const CLAUSE_START = createPattern`(?:^|[,.;:!?] )(?:${LEADING_DAY} |\w+ (?:day|week|month)s? )?(?:(?:on|by|at|before|after) )?$`;
 const DATE_PREPOSITION = /\b(?:on|by|due|before|after|until|till?|around|starting|deadline):? $/i;

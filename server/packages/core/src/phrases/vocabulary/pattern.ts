@@ -13,6 +13,15 @@ export function createAlternation(alternatives: string): string {
   return `(?:${alternatives.trim().split(/,\s+/).join('|')})`;
 }
 
+export function matchesAny(text: string, patterns: RegExp[]): boolean {
+  return patterns.some((pattern) => pattern.test(text));
+}
+
+/** Returns the match of the first of `patterns` that has one. */
+export function findFirstMatch(text: string, patterns: RegExp[]): RegExpExecArray | null {
+  return patterns.find((pattern) => pattern.test(text))?.exec(text) ?? null;
+}
+
 // Hermes compiles a RegExp each time that one is constructed, which `matchAll` does on every call.
 const globalPatterns = new WeakMap<RegExp, RegExp>();
 
