@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { extractText } from '../../src/modules/companion/documents/extract-text';
+import { MAX_SCANNED_PAGE_COUNT } from '../../src/modules/companion/documents/extraction';
 import { createTestAccount } from '../helpers/test-app';
 import { createEncryptedPdf, createPhoto, createScannedPdf, createTextPdf } from './files';
 import { askCompanion, createListeningApp, uploadFile } from './requests';
@@ -51,8 +52,8 @@ it('reads a photo that is rotated by its EXIF orientation', async () => {
   expect(cards).toMatchObject([{ item: BILL_REMINDER }]);
 });
 
-it.each([90, 180])('reads a photo whose pixels are rotated by %i degrees', async (degrees) => {
-  const photo = (await createPhoto(BILL_LINES)).rotate(degrees);
+it.each([7, 78, 180])('reads a photo whose pixels are rotated by %i degrees', async (degrees) => {
+  const photo = (await createPhoto(BILL_LINES)).rotate(degrees, { background: '#6b5138' });
 
   const cards = await readFileCards('image/jpeg', await photo.jpeg().toBuffer());
 
@@ -76,6 +77,16 @@ it('says how many pages of a long PDF it skipped', async () => {
   const cards = await readFileCards(PDF, createTextPdf(BOOKING_LINES, { pageCount: 103 }));
 
   expect(cards.at(-1)).toMatchObject({ message: 'I read the first 100 pages and skipped 3 more.' });
+});
+
+it('says how many pages without a text layer it skipped', async () => {
+  const pdf = createTextPdf(BOOKING_LINES, { blankPageCount: MAX_SCANNED_PAGE_COUNT + 2 });
+
+  const cards = await readFileCards(PDF, pdf);
+
+  expect(cards.at(-1)).toMatchObject({
+    message: 'I skipped 2 scanned pages, as I can read at most 10 at a time.',
+  });
 });
 
 it('renders pages that share a font when their text layer is too short to trust', async () => {

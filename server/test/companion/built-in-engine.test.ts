@@ -17,6 +17,7 @@ const ITEMS: Partial<Item>[] = [
     tags: ['travel'],
   },
   { title: 'Learn the ukulele' },
+  { title: 'Cancel the gym' },
   { title: 'Send invoice', status: 'done', closedAt: '2027-01-06T12:00:00Z' },
   { title: 'Café with Zoë', type: 'event', dueAt: '2027-01-10T16:00:00Z' },
   {
@@ -74,6 +75,10 @@ describe('creating', () => {
     ['Visited the aquarium yesterday', { type: 'event', dueDate: '2027-01-07' }],
     ['Cancel the magazine', { type: 'todo', title: 'Cancel the magazine' }],
     ['Move the sofa to the garage', { type: 'todo', title: 'Move the sofa to the garage' }],
+    ['Check the oven is off', { type: 'todo', title: 'Check the oven is off' }],
+    ['Ana is allergic to nuts', { type: 'memo' }],
+    ['Dad is visiting on Sunday', { type: 'event', dueDate: '2027-01-10' }],
+    ['Book the vet and make it urgent', { title: 'Book the vet', priority: 'high' }],
     ['Run for 30 minutes', { type: 'todo', dueDate: null }],
   ])('proposes an item for "%s"', async (input, expectedItem) => {
     expect(await getCards(input)).toMatchObject([{ kind: 'createItem', item: expectedItem }]);
@@ -84,6 +89,8 @@ describe('creating', () => {
     ['Vet Monday 3pm and haircut Friday', ['Vet', 'Haircut']],
     ['Groceries: milk, eggs and bread', ['Milk', 'Eggs', 'Bread']],
     ['Packing list\n- socks\n- [x] charger\n- sun cream', ['Socks', 'Sun cream']],
+    ['Milk, eggs, olive oil', ['Milk', 'Eggs', 'Olive oil']],
+    ['Thanks! Oh and buy stamps', ['Buy stamps']],
     ['Buy salt and pepper', ['Buy salt and pepper']],
     ['Wash and iron shirts', ['Wash and iron shirts']],
   ])('splits %j into its items', async (input, expectedTitles) => {
@@ -97,6 +104,12 @@ describe('creating', () => {
       { item: { title: 'Vet', dueDate: '2027-01-09', dueTime: '15:00' } },
       { item: { title: 'Buy stamps', dueDate: '2027-01-09', dueTime: null } },
     ]);
+  });
+
+  it('explains a repeat that a routine cannot have', async () => {
+    const { replyText } = await askCompanion(account, 'Swim three times a week');
+
+    expect(replyText).toContain('I can’t repeat it that way');
   });
 
   it('keeps all of a long text in a memo', async () => {
@@ -140,6 +153,9 @@ describe('changing', () => {
       { dueDate: '2027-01-14', dueTime: '15:00' },
     ],
     ['Move the dentist to 4', 'Dentist check-up', { dueDate: '2027-01-12', dueTime: '16:00' }],
+    ['Mvoe the dentsit to Thursday', 'Dentist check-up', { dueDate: '2027-01-14' }],
+    ['The dentist is now on Thursday', 'Dentist check-up', { dueDate: '2027-01-14' }],
+    ['Can’t make the dentist, push it a week', 'Dentist check-up', { dueDate: '2027-01-19' }],
     ['Push the dentist back two days', 'Dentist check-up', { dueDate: '2027-01-14' }],
     ['Reschedule the dentist', 'Dentist check-up', { dueDate: null, hasUnresolvedDate: true }],
     [
@@ -190,6 +206,42 @@ describe('changing', () => {
     ]);
   });
 
+  it('takes "it" as an item of the same message before one of the previous answer', async () => {
+    await askCompanion(account, 'When is the dentist?');
+
+    const cards = await getCards('I didn’t call the landlord. Move it to Monday');
+
+    expect(cards.at(-1)).toMatchObject({ kind: 'changeItem', item: { title: 'Call landlord' } });
+  });
+
+  it('takes "the last one" by its position in the previous list', async () => {
+    await askCompanion(account, 'What’s due tomorrow?');
+
+    expect(await getCards('Delete the last one')).toMatchObject([{ item: { title: 'Pay rent' } }]);
+  });
+
+  it("does not complete today's routine from tomorrow's list", async () => {
+    await askCompanion(account, 'What’s due tomorrow?');
+
+    expect(await getCards('Mark them all done')).toMatchObject([{ item: { title: 'Pay rent' } }]);
+  });
+
+  it('proposes an unaccepted item again with a correction', async () => {
+    await askCompanion(account, 'Call the plumber tomorrow');
+
+    expect(await getCards('Actually make that Monday')).toMatchObject([
+      { kind: 'createItem', item: { title: 'Call the plumber', dueDate: '2027-01-11' } },
+    ]);
+  });
+
+  it('does not let go of a to-do whose title is repeated', async () => {
+    expect(await getCards('Cancel the gym')).toMatchObject([{ kind: 'itemList' }]);
+  });
+
+  it('proposes no change to all open items at once', async () => {
+    expect(await getCards('Delete everything')).toEqual([]);
+  });
+
   it('does not match an item in Trash', async () => {
     expect(await getCards('Delete the piano')).toEqual([]);
   });
@@ -219,6 +271,7 @@ describe('answering', () => {
     ['Anything overdue?', ['Renew passport']],
     ['What did I finish this week?', ['Send invoice']],
     ['Show high priority tasks', ['Renew passport']],
+    ['Show my travel tasks', ['Renew passport']],
     ['Search for travel', ['Renew passport']],
     ['Find the wifi password', ['Flat details']],
   ])('lists the items for "%s"', async (input, expectedTitles) => {
@@ -240,6 +293,15 @@ describe('answering', () => {
     ['Look back on the last 30 days', '2026-12-10', '2027-01-08'],
   ])('links a retrospective for "%s"', async (input, from, to) => {
     expect(await getCards(input)).toMatchObject([{ kind: 'retrospective', from, to }]);
+  });
+
+  it.each([
+    'ok cool thanks',
+    'That’s not what I meant',
+    'I’m so tired today',
+    'Create a project called Garden',
+  ])('proposes nothing for "%s"', async (input) => {
+    expect(await askCompanion(account, input)).toMatchObject({ state: 'done', resultCards: [] });
   });
 
   it.each(['Good morning!', 'help', 'What is the capital of Peru?', 'Tell me a joke'])(

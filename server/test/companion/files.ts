@@ -1,6 +1,14 @@
 import sharp from 'sharp';
 
 const [PHOTO_WIDTH, PHOTO_HEIGHT] = [1200, 800];
+const BLANK_PAGE = '<< /Type /Page /Parent 2 0 R /MediaBox [0 0 600 40] >>';
+
+interface PdfOptions {
+  pageCount?: number;
+  /** Further pages at the end, which have no text layer. */
+  blankPageCount?: number;
+  trailer?: string;
+}
 
 /** Returns a sharp pipeline for a picture of printed `lines`. */
 export async function createPhoto(lines: string[]) {
@@ -14,12 +22,19 @@ function createStream(data: string, dictionary = '') {
 }
 
 /** Returns a PDF whose pages all draw `content`, with `resource` available as /Resource. */
-function createPdf(content: string, resource: string, { pageCount = 1, trailer = '' } = {}) {
+function createPdf(
+  content: string,
+  resource: string,
+  { pageCount = 1, blankPageCount = 0, trailer = '' }: PdfOptions = {},
+) {
   const page = `<< /Type /Page /Parent 2 0 R /MediaBox [0 0 600 400] /Contents 3 0 R /Resources << /Font << /Resource 4 0 R >> /XObject << /Resource 4 0 R >> >> >>`;
-  const pages = new Array<string>(pageCount).fill(page);
+  const pages = [
+    ...new Array<string>(pageCount).fill(page),
+    ...new Array<string>(blankPageCount).fill(BLANK_PAGE),
+  ];
   const objects = [
     '<< /Type /Catalog /Pages 2 0 R >>',
-    `<< /Type /Pages /Count ${pageCount} /Kids [${pages.map((_, index) => `${index + 5} 0 R`).join(' ')}] >>`,
+    `<< /Type /Pages /Count ${pages.length} /Kids [${pages.map((_, index) => `${index + 5} 0 R`).join(' ')}] >>`,
     createStream(content),
     resource,
     ...pages,
@@ -34,7 +49,7 @@ function createPdf(content: string, resource: string, { pageCount = 1, trailer =
   return Buffer.from(body + crossReferences + ending, 'latin1');
 }
 
-export function createTextPdf(lines: string[], options?: { pageCount?: number; trailer?: string }) {
+export function createTextPdf(lines: string[], options?: PdfOptions) {
   const content = `BT /Resource 12 Tf 20 TL 40 360 Td ${lines.map((line) => `(${line}) '`).join(' ')} ET`;
   return createPdf(content, '<< /Type /Font /Subtype /Type1 /BaseFont /Helvetica >>', options);
 }

@@ -58,7 +58,7 @@ it('compares a calendar month with the whole month before', async () => {
   await saveClosedTodo({ closedAt: '2024-01-01T17:00:00Z' });
 
   expect(await getText({ from: '2024-02-01', to: '2024-02-29' })).toContain(
-    'level with 1 the month before',
+    'the same as the month before',
   );
 });
 

@@ -7,6 +7,14 @@ export function createNoticeCard(title: string, message: string): CompanionCard 
   return { id: createId(), kind: 'notice', title, message };
 }
 
+/** Returns no card for an empty list. */
+export function createListCards(
+  title: string,
+  page: { items: ItemSummary[]; totalCount: number },
+): CompanionCard[] {
+  return page.totalCount > 0 ? [{ id: createId(), kind: 'itemList', title, ...page }] : [];
+}
+
 /** A reminder needs a time at which to ring. */
 export function createItemCard(item: ItemDraft): CompanionCard {
   const dueTime = item.dueTime ?? (item.hasAlarm ? DEFAULT_ALARM_TIME : null);

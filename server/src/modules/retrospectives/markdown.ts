@@ -55,8 +55,13 @@ export function formatDay(date: CalendarDate, locale: string): string {
   });
 }
 
-/** Returns "up from 4 the week before", where `previousText` is "4 the week before". */
-export function describeTrend(value: number, previousValue: number, previousText: string): string {
-  if (value === previousValue) return `level with ${previousText}`;
-  return `${value > previousValue ? 'up' : 'down'} from ${previousText}`;
+/** Returns "up from 4 the week before", where `previousText` is "4" and `previousLabel` "the week before". */
+export function describeTrend(
+  value: number,
+  previousValue: number,
+  previousText: string,
+  previousLabel: string,
+): string {
+  if (value === previousValue) return `the same as ${previousLabel}`;
+  return `${value > previousValue ? 'up' : 'down'} from ${previousText} ${previousLabel}`;
 }

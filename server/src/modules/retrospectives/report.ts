@@ -28,6 +28,8 @@ export interface Report {
   periodNoun: string;
   /** What the text calls `previous`: "the week before". */
   previousLabel: string;
+  /** The requested period ends after today, so `previous` is cut to the length of `current`. */
+  isUnderWay: boolean;
   routines: Item[];
   recordFields: RecordField[];
   today: CalendarDate;
@@ -90,7 +92,8 @@ export async function loadReport(
     current: await loadActivity(period),
     previous: await loadActivity(getPreviousPeriod(period)),
     periodNoun,
-    previousLabel: `${isUnderWay ? 'at this point ' : ''}the ${periodNoun} before`,
+    previousLabel: `the ${periodNoun} before`,
+    isUnderWay,
     routines: await listRoutines(executor, ownerId),
     recordFields: await listRecordFields(executor, ownerId),
     today,

@@ -1,4 +1,5 @@
 import { formatCount } from '@dayleaf/core';
+import { countPeriodDays } from '@dayleaf/core/companion';
 import { formatDay, joinBlocks, joinPhrases } from './markdown';
 import type { Report } from './report';
 import type { PeriodActivity } from './repository';
@@ -12,6 +13,7 @@ const NOTABLE_PACE_RATIO = 1.25;
 const MAX_OPENING_FACT_COUNT = 3;
 
 const SECTION_WRITERS = [
+  writeComparisonNote,
   writeFinishedSection,
   writeLetGoSection,
   writeRoutinesSection,
@@ -22,13 +24,13 @@ const SECTION_WRITERS = [
   writeStillOpenSection,
 ];
 
-/** Returns each kind of thing that happened in `activity`, the most telling first. */
+/** Counts each kind of thing that can happen in `activity`, the most telling first. */
 function listFacts(activity: PeriodActivity): { verb: string; count: number; noun: string }[] {
   const keptLogs = activity.routineLogs.filter(({ done }) => done);
   return [
     { verb: 'finished', count: activity.finishedItems.length, noun: 'to-do' },
-    { verb: 'kept a routine', count: keptLogs.length, noun: 'time' },
-    { verb: 'had', count: activity.events.length, noun: 'timeline event' },
+    { verb: 'kept your routines', count: keptLogs.length, noun: 'time' },
+    { verb: 'recorded', count: activity.events.length, noun: 'moment' },
     { verb: 'let go of', count: activity.letGoItems.length, noun: 'to-do' },
     { verb: 'closed', count: activity.dayCloses.length, noun: 'day' },
     { verb: 'added', count: activity.records.length, noun: 'record' },
@@ -37,11 +39,15 @@ function listFacts(activity: PeriodActivity): { verb: string; count: number; nou
   ].filter(({ count }) => count > 0);
 }
 
-function countEntries(activity: PeriodActivity): number {
-  return listFacts(activity).reduce((total, { count }) => total + count, 0);
-}
-
+/** Compares only what the opening goes on to count, so that its figures support its verdict. */
 function describePace({ current, previous, periodNoun }: Report): string {
+  const verbs = listFacts(current)
+    .slice(0, MAX_OPENING_FACT_COUNT)
+    .map(({ verb }) => verb);
+  const countEntries = (activity: PeriodActivity): number =>
+    listFacts(activity)
+      .filter(({ verb }) => verbs.includes(verb))
+      .reduce((total, { count }) => total + count, 0);
   const [count, previousCount] = [countEntries(current), countEntries(previous)];
   if (previousCount === 0) return `Over this ${periodNoun},`;
   if (count >= previousCount * NOTABLE_PACE_RATIO)
@@ -68,9 +74,15 @@ export function writeOpening(report: Report): string {
   );
 }
 
+function writeComparisonNote({ isUnderWay, current, periodNoun, previousLabel }: Report): string {
+  if (!isUnderWay) return '';
+  const days = formatCount(countPeriodDays(current), 'day');
+  return `This ${periodNoun} is ${days} in, so it is compared with the same part of ${previousLabel}.`;
+}
+
 /** Returns the retrospective as Markdown. A section with nothing to report is left out. */
 export function writeRetrospective(report: Report): string {
-  const isEmpty = report.current.from > report.today || countEntries(report.current) === 0;
+  const isEmpty = report.current.from > report.today || listFacts(report.current).length === 0;
   const sectionWriters = isEmpty ? [writeStillOpenSection] : SECTION_WRITERS;
   return joinBlocks([writeOpening, ...sectionWriters].map((writeBlock) => writeBlock(report)));
 }

@@ -1,68 +1,49 @@
-import { createId } from '@dayleaf/core';
-import { itemStatusSchema, itemTypeSchema } from '../../sync/entities/item';
-import type { CompanionCard, ItemSummary, ProposedChange } from '../card-schemas';
-import { createItemCard } from '../cards';
+import type { CompanionCard, ItemSummary } from '../card-schemas';
+import { createItemCard, createListCards } from '../cards';
 import type { CompanionReply } from '../engines/engine';
 import type { ChangeIntent, ItemFilter, RequestedChange } from '../intents/intent';
-import { listItems, type ItemEligibility } from '../item-repository';
+import { splitWords } from '../intents/word-stems';
+import { listItems } from '../item-repository';
 import type { AnswerContext } from './answer-context';
-import { matchItems } from './match-items';
-import { resolveChange } from './resolve-change';
+import { answerPronounChange } from './answer-pronoun-change';
+import {
+  ANY_ITEM,
+  canTakeChange,
+  createChangeCards,
+  ELIGIBILITY_BY_ACTION,
+  explainIneligibility,
+  proposeChange,
+} from './change-proposals';
+import { matchItems, matchMistypedItems } from './match-items';
+import { parsePronoun } from './pronouns';
 
-const MAX_OPTION_COUNT = 8;
 const MAX_NAME_COUNT = 5;
+const REMOVAL_VERB = /^(?:cancel|drop|scrap|remove|trash|erase|discard|get rid)\b/i;
 const NAME_SEPARATOR = /,? and |, /i;
-
-const ANY_ITEM: ItemEligibility = {
-  types: itemTypeSchema.options,
-  statuses: itemStatusSchema.options,
-};
-const DATED_ITEM: ItemEligibility = { types: ['todo', 'reminder', 'event'], statuses: ['open'] };
-
-const ELIGIBILITY_BY_ACTION: Record<RequestedChange['action'], ItemEligibility> = {
-  complete: { types: ['todo', 'reminder', 'routine'], statuses: ['open'] },
-  letGo: { types: ['todo', 'reminder', 'routine', 'event'], statuses: ['open'] },
-  reopen: { types: ['todo', 'reminder'], statuses: ['done', 'letGo'] },
-  reschedule: DATED_ITEM,
-  shift: DATED_ITEM,
-  unschedule: DATED_ITEM,
-  reprioritize: { ...ANY_ITEM, statuses: ['open'] },
-  rename: ANY_ITEM,
-  delete: ANY_ITEM,
-};
-
-function createChangeCard(proposal: ProposedChange): CompanionCard {
-  return { id: createId(), kind: 'changeItem', ...proposal };
-}
 
 async function answerBulkChange(
   context: AnswerContext,
   filter: ItemFilter,
   change: RequestedChange,
 ): Promise<CompanionReply> {
-  const { types, statuses } = ELIGIBILITY_BY_ACTION[change.action];
+  const { state, ...restrictions } = filter;
+  if (state === 'open' && !Object.values(restrictions).some(Boolean)) {
+    const text =
+      'That would change everything you have open. Tell me which, like “everything overdue” or “everything due today”.';
+    return { text, cards: [] };
+  }
   const { items, totalCount } = await listItems(context, filter);
-  const cards = items
-    .filter(({ type, status }) => types.includes(type) && statuses.includes(status))
-    .map((item) => createChangeCard({ item, change: resolveChange(item, change, context) }));
+  const cards = createChangeCards(
+    context,
+    items.filter((item) => canTakeChange(item, change)),
+    change,
+  );
   if (cards.length === 0)
     return { text: 'Nothing matches that, so there is nothing to change.', cards };
   return {
     text: totalCount > items.length ? `${totalCount} items match, so ask again for the rest.` : '',
     cards,
   };
-}
-
-/** Says why `item`, which has the right name, cannot take the change. */
-function explainIneligibility({ title, type, status }: ItemSummary): string {
-  if (status === 'done') return `“${title}” is already done.`;
-  if (status === 'letGo') return `You already let go of “${title}”.`;
-  if (status === 'archived') return `“${title}” is archived.`;
-  if (type === 'routine')
-    return `“${title}” is a routine. Open it to change its schedule, or ask me to skip a day.`;
-  if (type === 'memo' || type === 'event')
-    return `That doesn’t apply to “${title}”, which isn’t a to-do.`;
-  return `“${title}” is still open.`;
 }
 
 /** "Delete the milk and the passport" names two items, unless one title has all of those words. */
@@ -80,39 +61,46 @@ async function answerEachName(
   };
 }
 
+/** "Cancel the trial" repeats the to-do "Cancel the trial", and does not ask to let go of it. */
+function isRestatement({ change, fallbackItem }: ChangeIntent, { title }: ItemSummary): boolean {
+  const isRemoval = change.action === 'letGo' || change.action === 'delete';
+  return (
+    isRemoval &&
+    fallbackItem !== undefined &&
+    REMOVAL_VERB.test(title) &&
+    splitWords(title)[0] === splitWords(fallbackItem.title)[0]
+  );
+}
+
+/** `earlierCards` answer the previous request of the same message, if there is one. */
 export async function answerChange(
   context: AnswerContext,
-  { target, change, fallbackItem }: ChangeIntent,
+  intent: ChangeIntent,
+  earlierCards?: CompanionCard[],
 ): Promise<CompanionReply> {
+  const { target, change, fallbackItem } = intent;
   if (typeof target !== 'string') return answerBulkChange(context, target, change);
+  const pronoun = parsePronoun(target);
+  if (pronoun !== undefined) return answerPronounChange(context, pronoun, change, earlierCards);
 
-  const items = await matchItems(
-    context,
-    target,
-    ELIGIBILITY_BY_ACTION[change.action],
-    fallbackItem !== undefined,
-  );
-  const options = items
-    .slice(0, MAX_OPTION_COUNT)
-    .map((item) => ({ item, change: resolveChange(item, change, context) }));
-  if (options.length === 1) return { text: '', cards: options.map(createChangeCard) };
-  if (options.length > 1) {
-    const hint =
-      items.length > options.length ? ' If it isn’t here, give me more of its title.' : '';
+  const eligibility = ELIGIBILITY_BY_ACTION[change.action];
+  const items = await matchItems(context, target, eligibility, fallbackItem !== undefined);
+  const restatedItem = items.find((item) => isRestatement(intent, item));
+  if (restatedItem) {
     return {
-      text: `More than one item matches “${target}”. Which do you mean?${hint}`,
-      cards: [{ id: createId(), kind: 'chooseItem', options }],
+      text: `“${restatedItem.title}” is already on your list. You can tell me to mark it done or to let it go.`,
+      cards: createListCards('On your list', { items: [restatedItem], totalCount: 1 }),
     };
   }
-
+  if (items.length > 0) return proposeChange(context, items, change, target);
   if (fallbackItem) return { text: '', cards: [createItemCard(fallbackItem)] };
+
   const names = target.split(NAME_SEPARATOR);
   if (names.length > 1 && names.length <= MAX_NAME_COUNT)
     return answerEachName(context, names, change);
-
-  const [namesake] = await matchItems(context, target, ANY_ITEM, true);
-  const text = namesake
-    ? explainIneligibility(namesake)
-    : `I couldn’t find “${target}”. Try a word or two from its title.`;
-  return { text, cards: [] };
+  const [ineligibleItem] = await matchItems(context, target, ANY_ITEM, true);
+  if (ineligibleItem) return { text: explainIneligibility(ineligibleItem), cards: [] };
+  const similarItems = await matchMistypedItems(context, target, eligibility);
+  if (similarItems.length > 0) return proposeChange(context, similarItems, change, target);
+  return { text: `I couldn’t find “${target}”. Try a word or two from its title.`, cards: [] };
 }

@@ -1,15 +1,14 @@
 import { createId } from '@dayleaf/core';
+import type { CompanionCard } from '../card-schemas';
 import { createItemCard, createNoticeCard } from '../cards';
 import type { CompanionReply } from '../engines/engine';
 import type { Intent } from '../intents/intent';
 import { answerChange } from './answer-change';
 import type { AnswerContext } from './answer-context';
-import {
-  answerList,
-  answerRecordTotal,
-  answerRetrospective,
-  answerSearch,
-} from './answer-question';
+import { answerList } from './answer-list';
+import { answerSearch } from './answer-search';
+import { answerRecordTotal, answerRetrospective } from './answer-summary';
+import { mergePronounChanges } from './merge-pronoun-changes';
 
 const MAX_INTENT_COUNT = 100;
 // Each of these scans the account's items, and can add 50 rows to the reply.
@@ -18,7 +17,11 @@ const LOOKUP_KINDS = new Set(['change', 'list', 'find', 'total', 'retrospective'
 const PROPOSAL_KINDS = new Set(['createItem', 'createRecord', 'changeItem']);
 const COUNT_WORDS = ['One', 'Two', 'Three', 'Four', 'Five', 'Six', 'Seven', 'Eight', 'Nine'];
 
-async function answerIntent(context: AnswerContext, intent: Intent): Promise<CompanionReply> {
+async function answerIntent(
+  context: AnswerContext,
+  intent: Intent,
+  earlierCards?: CompanionCard[],
+): Promise<CompanionReply> {
   switch (intent.kind) {
     case 'create':
       return { text: '', cards: [createItemCard(intent.item)] };
@@ -36,7 +39,7 @@ async function answerIntent(context: AnswerContext, intent: Intent): Promise<Com
       };
     }
     case 'change':
-      return answerChange(context, intent);
+      return answerChange(context, intent, earlierCards);
     case 'list':
       return answerList(context, intent.filter);
     case 'find':
@@ -78,7 +81,8 @@ export async function answerIntents(
   intents: Intent[],
 ): Promise<CompanionReply> {
   const replies: CompanionReply[] = [];
-  for (const intent of limitIntents(intents)) replies.push(await answerIntent(context, intent));
+  for (const intent of limitIntents(mergePronounChanges(intents, context)))
+    replies.push(await answerIntent(context, intent, replies.at(-1)?.cards));
   const sentences = new Set([...replies.map(({ text }) => text), announceProposals(replies)]);
   const text = [...sentences].filter(Boolean).join(' ');
   const cards = replies.flatMap((reply) => reply.cards);

@@ -1,13 +1,16 @@
 import { findDue, removeSpans, startsWithTaskVerb } from '@dayleaf/core/phrases';
-import type { CompanionCard, ItemSummary } from '../card-schemas';
+import type { ItemSummary } from '../card-schemas';
 import { findTypeWording } from '../intents/parse-item-filter';
+import { findTypo } from '../intents/typos';
 import { getWordStem, listWordStems, splitWords } from '../intents/word-stems';
-import { findItemsById, findItemsByTitle, type ItemEligibility } from '../item-repository';
-import { listLatestCards } from '../repository';
+import { findItemsByTitle, type ItemEligibility } from '../item-repository';
+import { narrowCandidates } from '../narrow-candidates';
 import type { AnswerContext } from './answer-context';
 
 const MAX_STEM_COUNT = 12;
-const PRONOUN = /^(?:it|that|this)(?: one)?$/i;
+// Shorter words are one edit away from too many others.
+const MIN_MISTYPED_LENGTH = 6;
+const MISTYPED_PREFIX_LENGTH = 2;
 const GRAMMAR_WORDS = new Set(
   splitWords('a an the my our that this to of for about with on in at and do did any all'),
 );
@@ -32,24 +35,6 @@ export function listSearchStems(query: string): string[] {
   const stems = listNameStems(query);
   const subjectStems = omitDescriptiveStems(stems);
   return subjectStems.length > 0 ? subjectStems : stems;
-}
-
-function listCardItemIds(card: CompanionCard): string[] {
-  if (card.kind === 'changeItem') return [card.item.id];
-  if (card.kind === 'chooseItem') return card.options.map(({ item }) => item.id);
-  return card.kind === 'itemList' ? card.items.map(({ id }) => id) : [card.id];
-}
-
-/** Applies each preference in turn, unless it would leave no item. */
-function narrowItems(
-  items: ItemSummary[],
-  preferences: ((item: ItemSummary) => boolean)[],
-): ItemSummary[] {
-  return preferences.reduce(
-    (remaining, isPreferred) =>
-      remaining.some(isPreferred) ? remaining.filter(isPreferred) : remaining,
-    items,
-  );
 }
 
 /** Returns ever larger sets of the stems in `name`: its nouns, then its subject, then all of it. */
@@ -77,11 +62,6 @@ export async function matchItems(
   eligibility: ItemEligibility,
   isStrict: boolean,
 ): Promise<ItemSummary[]> {
-  if (PRONOUN.test(name)) {
-    const cards = await listLatestCards(context.executor, context.ownerId);
-    return (await findItemsById(context, cards.flatMap(listCardItemIds), eligibility)).items;
-  }
-
   const text = name.replace(/'s\b/g, '');
   const due = findDue(text, context);
   const readings = listReadings(name, removeSpans(text, due.spans), isStrict);
@@ -94,11 +74,30 @@ export async function matchItems(
     if (totalCount === items.length) break;
   }
 
-  return narrowItems(candidates, [
+  return narrowCandidates(candidates, [
     ...readings.map(createWholeWordTest),
     ({ dueDate }) => due.date !== null && dueDate === due.date,
     ({ type }) => type === findTypeWording(name),
     ({ status }) => status === 'open',
     ({ title }) => readings.slice(-2).some((stems) => stems.join() === listNameStems(title).join()),
   ]);
+}
+
+/** Returns the items whose titles have the words of `name`, allowing one typo after the second letter of each. */
+export async function matchMistypedItems(
+  context: AnswerContext,
+  name: string,
+  eligibility: ItemEligibility,
+): Promise<ItemSummary[]> {
+  const stems = listSearchStems(name);
+  const words = splitWords(name).filter((word) => stems.includes(getWordStem(word)));
+  if (words.length === 0) return [];
+  const prefixes = stems.map((stem) => [...stem].slice(0, MISTYPED_PREFIX_LENGTH).join(''));
+  const { items } = await findItemsByTitle(context, prefixes, eligibility);
+  const isSimilar = (word: string, titleWord: string): boolean =>
+    getWordStem(word) === getWordStem(titleWord) ||
+    (word.length >= MIN_MISTYPED_LENGTH && findTypo(word, titleWord) !== undefined);
+  return items.filter(({ title }) =>
+    words.every((word) => splitWords(title).some((titleWord) => isSimilar(word, titleWord))),
+  );
 }

@@ -1,9 +1,7 @@
-import { getCalendarDate, getWallClockTime, toInstant } from '@dayleaf/core';
-import { addDuration } from '@dayleaf/core/phrases';
-import type { ItemChange, ItemSummary } from '../card-schemas';
+import { getWallClockTime, toInstant } from '@dayleaf/core';
+import { addDuration, addElapsedMinutes } from '@dayleaf/core/phrases';
+import type { ItemChange, ItemDraft, ItemSummary } from '../card-schemas';
 import type { IntentContext, RequestedChange } from '../intents/intent';
-
-const MILLISECONDS_PER_MINUTE = 60_000;
 
 type Due = Pick<ItemSummary, 'dueDate' | 'dueTime'>;
 
@@ -22,16 +20,13 @@ function shiftDue(
   if (date === null || minutes === 0) return { dueDate: date, dueTime };
   const time = (isCurrent && dueTime) || getWallClockTime(referenceTime, timeZone);
   const startMs = Math.max(toInstant(date, time, timeZone).getTime(), Date.parse(referenceTime));
-  const instant = new Date(startMs + minutes * MILLISECONDS_PER_MINUTE);
-  return {
-    dueDate: getCalendarDate(instant, timeZone),
-    dueTime: getWallClockTime(instant, timeZone),
-  };
+  const due = addElapsedMinutes(new Date(startMs), minutes, timeZone);
+  return { dueDate: due.date, dueTime: due.time };
 }
 
 /** Returns what `change` does to `item`. A new date keeps the item's time, and a new time its date. */
 export function resolveChange(
-  item: ItemSummary,
+  item: Due & Pick<ItemSummary, 'type'>,
   change: RequestedChange,
   context: IntentContext,
 ): ItemChange {
@@ -58,4 +53,19 @@ export function resolveChange(
     default:
       return change;
   }
+}
+
+/** Returns undefined for a change that only a stored item can take. */
+export function reviseDraft(
+  draft: ItemDraft,
+  requestedChange: RequestedChange,
+  context: IntentContext,
+): ItemDraft | undefined {
+  const change = resolveChange(draft, requestedChange, context);
+  if (change.action === 'rename') return { ...draft, title: change.title };
+  if (change.action === 'reprioritize') return { ...draft, priority: change.priority };
+  if (change.action !== 'reschedule' || draft.type === 'routine' || draft.type === 'memo')
+    return undefined;
+  const { dueDate, dueTime, hasUnresolvedDate } = change;
+  return { ...draft, dueDate, dueTime, hasUnresolvedDate };
 }

@@ -1,15 +1,19 @@
 import { parseItemPhrase } from '@dayleaf/core';
+import { createAlternation, createWordPattern } from '@dayleaf/core/phrases';
 import type { Executor } from '../../../db/database';
 import { loadAnswerContext } from '../answers/answer-context';
 import { answerIntents } from '../answers/answer-intents';
 import { readDocuments } from '../documents/read-documents';
-import { parseDocument } from '../intents/parse-document';
-import { parseMessage, splitLines } from '../intents/parse-message';
+import { parseDocument } from '../intents/documents/parse-document';
+import { parseMessage } from '../intents/parse-message';
+import { splitLines } from '../intents/split-clauses';
 import type { CompanionEngine } from './engine';
 
 const MAX_INSTRUCTION_LENGTH = 200;
-const ATTACHMENT_REFERENCE =
-  /\b(?:this(?! (?:week|month|year|morning|afternoon|evening|\w+day))|these|it|here|attach\w+|photo|picture|image|screenshot|pdf|file|document|scan|extract|(?:the|my) (?:bill|invoice|booking|ticket)|as an?)\b|^(?:please )?(?:read|add|save|import|summari[sz]e)$/i;
+const ATTACHMENT_REFERENCE = createWordPattern`${createAlternation(`
+  this(?! (?:week|month|year|morning|afternoon|evening|[a-z]+day)), these, it, here, attach[a-z]+,
+  photo, picture, image, screenshot, pdf, file, document, scan, extract, as an?,
+  (?:the|my) (?:bill|invoice|booking|ticket), ^(?:please )?(?:read|add|save|import|summari[sz]e)$`)}`;
 
 /** V8 compiles a pattern over its first two uses, which would add about 250 ms to the first request. */
 function compilePhrasePatterns(): void {

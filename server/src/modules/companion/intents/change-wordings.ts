@@ -16,6 +16,8 @@ const DONE =
   '(?:all |now |already )?(?:done|complete|completed|finished|sorted|paid|taken care of)(?: now| already)?';
 const REASON =
   '(?:(?:,? (?:because|since|as)(?: of)?|,? (?:with (?:the )?)?reason:?|[,:]| [-–—]) (?<value>.+))?';
+const REFUSAL =
+  "(?: won't| will not|'m not going to|'m not doing| (?:no longer|don'?t) need(?: to)?| don'?t want to(?=.+ any ?more))";
 const LEVEL = '(?:highest|higher|high|top|medium|normal|lowest|lower|low|no)';
 
 /** The first wording that fits a request decides. */
@@ -38,7 +40,10 @@ export const CHANGE_WORDINGS: ChangeWording[] = [
       createPattern`^(?:make|mark|set|flag|change|give|move|bump) ${NAME} (?:as |to )?(?:an? )?(?<value>${LEVEL}[- ]priority|priority|(?:not |less )?(?:urgent|important))$`,
       createPattern`^(?<value>lower) (?:the )?priority (?:of|for|on) ${NAME}$`,
     ],
-    ambiguousPatterns: [createPattern`^(?:set|change|mark) ${NAME} (?:as|to) (?<value>${LEVEL})$`],
+    ambiguousPatterns: [
+      createPattern`^(?:set|change|mark) ${NAME} (?:as|to) (?<value>${LEVEL})$`,
+      createPattern`^${NAME} is (?:now |very |really )?(?<value>${LEVEL} priority|(?:not )?(?:urgent|important))$`,
+    ],
     createChange(value) {
       const priority = findPriorityWording(value);
       return priority && { action: 'reprioritize', priority };
@@ -77,7 +82,7 @@ export const CHANGE_WORDINGS: ChangeWording[] = [
     patterns: [
       createPattern`^(?:mark|set|move) ${NAME} (?:as |to )?${DONE}(?<day> (?:for |on )?\w+day)?$`,
       createPattern`^(?:(?:check|tick|cross|mark) off|mark (?:as )?${DONE}:?|(?:i'm |i am )?(?:done|finished) with|done:?) ${NAME}$`,
-      createPattern`^(?:check|tick|cross) ${NAME} off(?: (?:my|the) list)?$`,
+      createPattern`^(?:check|tick|cross) ${NAME}(?<! is| are| turned| switched) off(?: (?:my|the) list)?$`,
       createPattern`^(?:i(?:'ve| have)? )?(?:just |already |finally )?(?:finished|completed|done):? ${NAME}$`,
     ],
     ambiguousPatterns: [
@@ -90,7 +95,7 @@ export const CHANGE_WORDINGS: ChangeWording[] = [
     patterns: [
       createPattern`^(?:let(?:ting)? go(?: of)?|give up on|abandon|forget about|never ?mind(?: about)?):? ${NAME}${REASON}$`,
       createPattern`^let ${NAME} go${REASON}$`,
-      createPattern`^i(?: won't| will not|'m not going to|'m not doing| (?:no longer|don't) need(?: to)?) (?:do )?${NAME}(?: any ?more)?${REASON}$`,
+      createPattern`^i${REFUSAL} (?:do )?${NAME}(?: any ?more)?${REASON}$`,
     ],
     ambiguousPatterns: [
       createPattern`^(?:cancel|drop(?! off)|skip|scrap|ditch|forget) ${NAME}${REASON}$`,

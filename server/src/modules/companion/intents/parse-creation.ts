@@ -21,7 +21,7 @@ export function createMemoDraft(text: string): ItemDraft {
 
 /** Returns undefined when `text` has no subject, as in "tomorrow". A title that is too long is kept whole in the body. */
 export function parseItemDraft(text: string, context: IntentContext): ItemDraft | undefined {
-  const { titleWithDateText, ...phrase } = parseItemPhrase(text, context);
+  const { titleWithDateText, hasUnsupportedRecurrence, ...phrase } = parseItemPhrase(text, context);
   const isAlarm = phrase.type === 'reminder' && phrase.dueTime !== null;
   const title = removeQuotationMarks(phrase.title) || (isAlarm ? 'Alarm' : '');
   if (!/[\p{L}\p{N}\p{Extended_Pictographic}]/u.test(title)) return undefined;

@@ -30,6 +30,11 @@ const PRIORITY_WORDINGS: Wordings<ItemFilter['priority']> = [
   ['high', /\b(?:high(?:er|est)?|top|urgent|important|priorit(?:y|ies))\b/i],
 ];
 
+const EXPLICIT_TAG = /(?:#|\btagged #?)([^\s,.?!]+)/i;
+const LIST_QUALIFIER = /\bmy (\w+) (?:tasks|to-?dos|items)\b/i;
+const GENERAL_QUALIFIER =
+  /^(?:open|active|current|pending|remaining|outstanding|unfinished|upcoming|next|due|other|daily|\w+day|tomorrow)$/i;
+
 function findWording<Value>(text: string, wordings: Wordings<Value>): Value | undefined {
   return wordings.find(([, pattern]) => pattern.test(text))?.[0];
 }
@@ -42,6 +47,16 @@ export function findTypeWording(text: string): ItemFilter['type'] {
   return findWording(text, TYPE_WORDINGS);
 }
 
+/** In "my work tasks", a word that is no other kind of filter is a tag. */
+function findTagWording(text: string): string | undefined {
+  const [, qualifier = ''] = LIST_QUALIFIER.exec(text) ?? [];
+  const isOtherFilter =
+    GENERAL_QUALIFIER.test(qualifier) ||
+    findWording(qualifier, STATE_WORDINGS) ||
+    findPriorityWording(qualifier);
+  return EXPLICIT_TAG.exec(text)?.[1] ?? (qualifier && !isOtherFilter ? qualifier : undefined);
+}
+
 /** Reads which items "my overdue reminders" or "what did I finish last week" is about. */
 export function parseItemFilter(text: string, context: IntentContext): ItemFilter {
   const state = findWording(text, STATE_WORDINGS) ?? 'open';
@@ -50,6 +65,6 @@ export function parseItemFilter(text: string, context: IntentContext): ItemFilte
     period: parsePeriod(text, context, state !== 'open'),
     type: findTypeWording(text),
     priority: findPriorityWording(text),
-    tag: /(?:#|\btagged #?)([^\s,.?!]+)/i.exec(text)?.[1],
+    tag: findTagWording(text),
   };
 }

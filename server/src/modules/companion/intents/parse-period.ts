@@ -30,7 +30,7 @@ const MONDAY = 1;
 const DATE_RANGE = /^(.+?) (?:to|until|through|and|[-–]) (.+)$/i;
 const ROLLING_PERIOD = createWordPattern`(?:last|past|previous|(next|coming)) (${DURATION}|fortnight)|past (week|month|year)`;
 const CALENDAR_PERIOD = createWordPattern`(this|next|last|previous|coming|the|my) (weekend|week|month|quarter|year)`;
-const MONTH_OR_YEAR = createWordPattern`(?<!\d\w{0,2} (?:of )?)(${MONTH})(?! \d{1,2}(?!\d))(?: (20\d\d))?|(?<=(?:in|on|of|for) )(20\d\d)(?!-)`;
+const MONTH_OR_YEAR = createWordPattern`(?<!\d\w{0,2} (?:of )?)(${MONTH})(?! \d{1,2}(?!\d))(?: (20\d\d))?|(?<=(?:in|on|of|for|was|did|review|recap|summari[sz]e) )(20\d\d)(?!-)`;
 
 export function labelPeriod({ from, to }: Period, { today, locale }: IntentContext): LabeledPeriod {
   if (from !== to)

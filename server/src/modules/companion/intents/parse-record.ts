@@ -87,7 +87,11 @@ function findNumber(text: string, unit: string, locale: string): number | null {
 }
 
 function findFieldValue(text: string, field: RecordField, locale: string): number | string | null {
-  if (field.kind === 'text') return (LOG_VERB.test(text) && /: ?(.+)$/.exec(text)?.[1]) || null;
+  if (field.kind === 'text') {
+    const isEntry =
+      LOG_VERB.test(text) || text.toLowerCase().startsWith(`${field.name.toLowerCase()}:`);
+    return (isEntry && /: ?(.+)$/.exec(text)?.[1]) || null;
+  }
   const unit = field.kind === 'duration' ? 'min' : normalizeUnit(field.unit);
   const minutesPerUnit = MINUTES_BY_UNIT.get(unit);
   const minutes = findMinutes(text, locale);

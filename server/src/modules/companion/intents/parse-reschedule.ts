@@ -3,6 +3,7 @@ import {
   DURATION,
   findAllMatches,
   findDue,
+  findFirstMatch,
   parseDurationPhrase,
   removeSpans,
 } from '@dayleaf/core/phrases';
@@ -23,6 +24,15 @@ const DIRECTION = '(?: (?:back|forward|up|out|over))?';
 const SHIFT = createPattern`^(.+?)${DIRECTION}(?: by| for)? (${DURATION})(?: (?:later|earlier|sooner|back|forward))?$`;
 const TRAILING_DIRECTION = createPattern`${DIRECTION}$`;
 const VAGUE_DESTINATION = / to (?:\w+ ){0,2}(?:\w*(?:day|time)|date|later|whenever)$/i;
+// Each captures the item's name and its new date or time.
+const NEW_DATE_STATEMENTS = [
+  /^(.+?) is now (?!\d+$)(.+)$/i,
+  /^(?:i|we|they)(?:'ve)? (?:moved|postponed|rescheduled|pushed) (.+) to (.+)$/i,
+  /^(.+?) (?:has been |has |was |got |is )?(?:moved|postponed|rescheduled|pushed) to (.+)$/i,
+  /^make (it|that) (.+)$/i,
+];
+const SUBSTITUTION = /^do (.+ instead)$/i;
+const MISSED_PLAN = /^(?:i )?(?:can'?t make(?: it to)?|didn'?t get (?:a?round )?to) (.+)$/i;
 const UNRESOLVED_CHANGE = {
   action: 'reschedule',
   date: null,
@@ -51,11 +61,20 @@ function parseShift(text: string, object: string): Omit<ChangePhrase, 'isAmbiguo
   return { name, change: { action: 'shift', ...shift } };
 }
 
+/** Reads "the dentist is now on Thursday" and "can't make the dentist". */
+function parseRescheduleStatement(text: string, context: IntentContext): ChangePhrase | undefined {
+  const missedName = MISSED_PLAN.exec(text)?.[1];
+  if (missedName) return { name: missedName, change: UNRESOLVED_CHANGE, isAmbiguous: false };
+  const [, name, destination = ''] = findFirstMatch(text, NEW_DATE_STATEMENTS) ?? [];
+  const change = name && parseDestination(destination, context);
+  return change ? { name, change, isAmbiguous: false } : undefined;
+}
+
 /** Reads "move the dentist to Thursday" and "push the review back two days". */
 export function parseReschedule(text: string, context: IntentContext): ChangePhrase | undefined {
-  const schedulingObject = SCHEDULING_VERB.exec(text)?.[1];
+  const schedulingObject = findFirstMatch(text, [SCHEDULING_VERB, SUBSTITUTION])?.[1];
   const object = schedulingObject ?? GENERAL_VERB.exec(text)?.[1];
-  if (!object) return undefined;
+  if (!object) return parseRescheduleStatement(text, context);
 
   const separator = schedulingObject ? / (?:(?:to|until|till|for) )?/ : / (?:to|until|till) /;
   for (const match of findAllMatches(object, separator)) {
@@ -69,7 +88,7 @@ export function parseReschedule(text: string, context: IntentContext): ChangePhr
   }
 
   const shift = parseShift(text, object);
-  if (shift) return { ...shift, isAmbiguous: !schedulingObject };
+  if (shift) return { ...shift, isAmbiguous: !schedulingObject && !/^push .*\bback\b/i.test(text) };
   if (!schedulingObject && !VAGUE_DESTINATION.test(object)) return undefined;
   const name = object.replace(/ (?:to|until|till) .*$/i, '');
   return { name, change: UNRESOLVED_CHANGE, isAmbiguous: name === object };

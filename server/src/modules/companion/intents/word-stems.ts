@@ -54,7 +54,8 @@ export function isPastTense(word: string): boolean {
 export function getWordStem(word: string): string {
   return (BASE_FORMS_BY_PAST_TENSE.get(word) ?? word)
     .replace(/(?<=[a-z]{3})(?:ings?|ions?|ie[sd]|e[sd]|(?<!s)s|e|y)$/, '')
-    .replace(/(?<=[a-z]{2})([bdgmnpt])\1$/, '$1');
+    .replace(/(?<=[a-z]{2})([bdgmnpt])\1$/, '$1')
+    .replace(/(?<=[a-z]{3}el)l$/, '');
 }
 
 export function listWordStems(text: string): string[] {

@@ -25,7 +25,7 @@ function describeAverage({ current, previous, previousLabel }: Report): string {
   const sentence = `Over the ${formatCount(current.dayCloses.length, 'day')} you closed, your mood averaged **${average} out of 5**`;
   if (previous.dayCloses.length === 0) return `${sentence}.`;
   const previousAverage = getAverageMood(previous.dayCloses);
-  return `${sentence}, ${describeTrend(average, previousAverage, `${previousAverage} ${previousLabel}`)}.`;
+  return `${sentence}, ${describeTrend(average, previousAverage, String(previousAverage), previousLabel)}.`;
 }
 
 function describeDirection(dayCloses: DayCloses): string {

@@ -10,14 +10,19 @@ function describeFieldTotal(field: RecordField, report: Report): string {
   const previousTotal = sumFieldValues(previous.records, field.id);
   const formatTotal = (value: number): string =>
     escapeMarkdown(formatRecordValue(field, value, locale));
-  const previousText = `${formatTotal(previousTotal)} ${previousLabel}`;
+  const previousText = formatTotal(previousTotal);
   const name = escapeMarkdown(field.name);
   if (fieldRecords.length === 0)
-    return previousTotal === 0 ? '' : `${name}: nothing recorded, after ${previousText}.`;
+    return previousTotal === 0
+      ? ''
+      : `${name}: nothing recorded, after ${previousText} ${previousLabel}.`;
 
   const total = sumFieldValues(fieldRecords, field.id);
   const dayCount = new Set(fieldRecords.map(({ date }) => date)).size;
-  const trend = previousTotal === 0 ? '' : `, ${describeTrend(total, previousTotal, previousText)}`;
+  const trend =
+    previousTotal === 0
+      ? ''
+      : `, ${describeTrend(total, previousTotal, previousText, previousLabel)}`;
   return `${name}: **${formatTotal(total)}** over ${formatCount(dayCount, 'day')}${trend}.`;
 }
 

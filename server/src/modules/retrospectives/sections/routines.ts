@@ -12,6 +12,7 @@ import type { PeriodActivity } from '../repository';
 
 const MIN_NOTABLE_STREAK = 3;
 const MIN_COMPARABLE_DAY_COUNT = 3;
+const MIN_WELL_KEPT_PERCENTAGE = 80;
 const MAX_ROUTINE_COUNT = 30;
 
 interface RoutineRate {
@@ -23,7 +24,11 @@ interface RoutineRate {
   bestStreak: number;
 }
 
-/** Returns the routines that were scheduled in `activity`, the best kept first. */
+function isFrequent({ scheduledCount }: RoutineRate): boolean {
+  return scheduledCount >= MIN_COMPARABLE_DAY_COUNT;
+}
+
+/** Returns the routines that were scheduled in `activity`: the frequent ones first, and of those the best kept. */
 function listRoutineRates({ routines, today }: Report, activity: Report['current']): RoutineRate[] {
   const logsByRoutineId = new Map<string, PeriodActivity['routineLogs']>(
     routines.map(({ id }) => [id, []]),
@@ -44,16 +49,19 @@ function listRoutineRates({ routines, today }: Report, activity: Report['current
       bestStreak: statistics.bestStreak,
     };
   });
-  return rates.sort((left, right) => right.percentage - left.percentage);
+  return rates.sort(
+    (left, right) =>
+      Number(isFrequent(right)) - Number(isFrequent(left)) || right.percentage - left.percentage,
+  );
 }
 
 function describeSpread(rates: RoutineRate[]): string {
-  const frequentRates = rates.filter(
-    ({ scheduledCount }) => scheduledCount >= MIN_COMPARABLE_DAY_COUNT,
-  );
+  const frequentRates = rates.filter(isFrequent);
   const best = frequentRates[0];
   const worst = frequentRates.at(-1);
   if (!best || !worst || best.percentage === worst.percentage) return '';
+  if (worst.percentage >= MIN_WELL_KEPT_PERCENTAGE)
+    return `${quoteText(best.title)} held steadiest.`;
   return `${quoteText(best.title)} held steadiest, and ${quoteText(worst.title)} was the hardest to fit in.`;
 }
 
@@ -69,7 +77,7 @@ export function writeRoutinesSection(report: Report): string {
     const trend =
       previous === undefined
         ? ''
-        : `, ${describeTrend(rate.percentage, previous, `${previous}% ${report.previousLabel}`)}`;
+        : `, ${describeTrend(rate.percentage, previous, `${previous}%`, report.previousLabel)}`;
     const streak =
       rate.bestStreak >= MIN_NOTABLE_STREAK ? ` Best streak: ${rate.bestStreak} in a row.` : '';
     return `${escapeMarkdown(rate.title)}: **${rate.percentage}%** (${days})${trend}.${streak}`;

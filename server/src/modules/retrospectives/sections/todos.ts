@@ -15,6 +15,7 @@ import type { PeriodItem } from '../repository';
 
 const PRIORITY_RANKS = { high: 0, medium: 1, low: 2, none: 3 };
 const MAX_THEME_COUNT = 3;
+const MIN_THEME_ITEM_COUNT = 3;
 
 function sortByPriority(periodItems: PeriodItem[]): PeriodItem[] {
   return periodItems.toSorted(
@@ -40,14 +41,14 @@ function describeProjects({ current }: Report): string {
   const phrases = current.projectCounts
     .slice(0, MAX_THEME_COUNT)
     .map(({ title, count }) => `${quoteText(title)} (${count} done)`);
-  return phrases.length > 0 ? `You moved ${joinPhrases(phrases)} forward.` : '';
+  return phrases.length > 0 ? `You made progress on ${joinPhrases(phrases)}.` : '';
 }
 
 function describeTags({ current }: Report): string {
   const phrases = rankByFrequency(
     current.finishedItems.flatMap(({ tags }) => tags.map((tag) => tag.toLowerCase())),
   )
-    .filter(({ count }) => count > 1)
+    .filter(({ count }) => count >= MIN_THEME_ITEM_COUNT)
     .slice(0, MAX_THEME_COUNT)
     .map(({ value, count }) => `${escapeMarkdown(`#${value}`)} (${count})`);
   return phrases.length > 0 ? `You kept coming back to ${joinPhrases(phrases)}.` : '';
@@ -59,7 +60,7 @@ export function writeFinishedSection(report: Report): string {
   const previousCount = previous.finishedItems.length;
   if (count === 0 && previousCount === 0) return '';
 
-  const trend = describeTrend(count, previousCount, `${previousCount || 'none'} ${previousLabel}`);
+  const trend = describeTrend(count, previousCount, String(previousCount || 'none'), previousLabel);
   return formatSection('What you finished', [
     joinSentences([
       `You finished **${formatCount(count, 'to-do')}**, ${trend}.`,

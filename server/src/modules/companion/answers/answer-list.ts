@@ -1,28 +1,12 @@
-import {
-  createId,
-  formatCount,
-  getRuleOnDate,
-  isRoutineScheduled,
-  type CalendarDate,
-} from '@dayleaf/core';
-import { getRetrospectivePeriodError, type Period } from '@dayleaf/core/companion';
+import { formatCount, getRuleOnDate, isRoutineScheduled, type CalendarDate } from '@dayleaf/core';
 import { capitalizeTitle } from '@dayleaf/core/phrases';
-import { formatRecordValue, sumFieldValues } from '@dayleaf/core/records';
-import { loadReport } from '../../retrospectives/report';
-import { listRecords, listRoutineLogs, listRoutines } from '../../retrospectives/repository';
-import { writeOpening } from '../../retrospectives/write-retrospective';
-import type { RecordField } from '../../sync/entities/notebook';
-import type { CompanionCard, ItemDraft, ItemSummary } from '../card-schemas';
-import { createItemCard, createItemSummary, createNoticeCard } from '../cards';
+import { listRoutineLogs, listRoutines } from '../../retrospectives/repository';
+import type { ItemSummary } from '../card-schemas';
+import { createItemSummary, createListCards } from '../cards';
 import type { CompanionReply } from '../engines/engine';
-import type { ItemFilter, LabeledPeriod } from '../intents/intent';
-import { listItems, searchItems, type ItemPage } from '../item-repository';
+import type { ItemFilter } from '../intents/intent';
+import { listItems, type ItemPage } from '../item-repository';
 import type { AnswerContext } from './answer-context';
-import { listSearchStems } from './match-items';
-
-function createListCards(title: string, page: ItemPage): CompanionCard[] {
-  return page.totalCount > 0 ? [{ id: createId(), kind: 'itemList', title, ...page }] : [];
-}
 
 function describeList(
   { state, period, type, priority, tag }: ItemFilter,
@@ -114,53 +98,4 @@ export async function answerList(
   const page = await listItems(context, effectiveFilter);
   const { title, text } = describeList(effectiveFilter, page.totalCount);
   return { text, cards: createListCards(title, page) };
-}
-
-export async function answerSearch(
-  context: AnswerContext,
-  query: string,
-  fallbackItem?: ItemDraft,
-): Promise<CompanionReply> {
-  const stems = listSearchStems(query);
-  const page = stems.length > 0 ? await searchItems(context, stems) : undefined;
-  if (page && page.totalCount > 0) {
-    return {
-      text: `I found ${formatCount(page.totalCount, 'match', 'matches')}.`,
-      cards: createListCards(`Matches for “${query}”`, page),
-    };
-  }
-  const text = `I couldn’t find “${query}” in your items.`;
-  if (!fallbackItem) return { text, cards: [] };
-  return {
-    text: `${text} I can add it as a to-do instead.`,
-    cards: [createItemCard(fallbackItem)],
-  };
-}
-
-export async function answerRecordTotal(
-  { executor, ownerId, locale }: AnswerContext,
-  fields: RecordField[],
-  period: LabeledPeriod,
-): Promise<CompanionReply> {
-  const records = await listRecords(executor, ownerId, period);
-  const sentences = fields.map(
-    (field) =>
-      `${field.name} adds up to ${formatRecordValue(field, sumFieldValues(records, field.id), locale)} ${period.label}.`,
-  );
-  return { text: sentences.join(' '), cards: [] };
-}
-
-export async function answerRetrospective(
-  context: AnswerContext,
-  { from, to }: Period,
-): Promise<CompanionReply> {
-  const { executor, ownerId, timeZone, locale } = context;
-  const period = { from, to };
-  const periodError = getRetrospectivePeriodError(period);
-  if (periodError)
-    return { text: '', cards: [createNoticeCard('Pick another period', periodError)] };
-  return {
-    text: writeOpening(await loadReport(executor, { ownerId, period, timeZone }, locale)),
-    cards: [{ id: createId(), kind: 'retrospective', from, to }],
-  };
 }
