@@ -4,7 +4,6 @@ import {
   applyChangedFields,
   createId,
   ENTITY_DEFINITIONS,
-  type FieldValues,
   type REQUIRED_FIELDS,
 } from '@dayleaf/core';
 import type { Database } from '@/repositories/database';
@@ -14,10 +13,12 @@ import {
   findEntity,
   saveEntityRows,
 } from '@/repositories/entities';
-import { enqueueMutations } from '@/services/sync/enqueueMutations';
+import { enqueueMutations, type LocalChange } from '@/services/sync/enqueueMutations';
 import type { Entity, EntityType } from '@/shared/api/entities';
 import { UserFacingError } from '@/shared/utils/UserFacingError';
 import { getCurrentValues, selectChangedFields } from './changedFields';
+
+const MISSING_ENTITY_MESSAGE = 'This is no longer in your notebook.';
 
 type ServerOwnedField =
   'id' | 'ownerId' | 'revision' | 'updatedAt' | 'isPublic' | 'shareSlug' | 'pendingTransferTo';
@@ -37,6 +38,11 @@ interface UpdateOptions {
    * since, the server then keeps both.
    */
   baseRevision?: number;
+}
+
+export interface EntityUpdate<Type extends EntityType> extends UpdateOptions {
+  entityId: string;
+  fields: EntityFields<Type>;
 }
 
 /** Creates many entities with a constant number of statements. */
@@ -95,47 +101,84 @@ export async function getEntity<Type extends EntityType>(
   entityId: string,
 ): Promise<Entity<Type>> {
   const entity = await findEntity(database, entityType, entityId);
-  if (!entity) throw new UserFacingError('This is no longer in your notebook.');
+  if (!entity) throw new UserFacingError(MISSING_ENTITY_MESSAGE);
   return entity;
 }
 
-/** Writes those of `fields` that differ from the stored values, and returns the entity. */
-export function updateEntity<Type extends EntityType>(
+/**
+ * Writes those fields of `updates` that differ from the stored values, with a constant number of
+ * statements. `updates` have distinct ids, and the entities are returned in their order.
+ */
+export function updateEntities<Type extends EntityType>(
+  database: Database,
+  entityType: Type,
+  updates: EntityUpdate<Type>[],
+): Promise<Entity<Type>[]> {
+  return database.runTransaction(async (transaction) => {
+    const entityIds = updates.map((update) => update.entityId);
+    const storedEntities = await findEntities(transaction, entityType, entityIds);
+    const entitiesById = new Map(storedEntities.map((entity) => [entity.id, entity]));
+    const updatedAt = new Date().toISOString();
+    const changedEntities: Entity<Type>[] = [];
+    const changes: LocalChange[] = [];
+
+    const entities = updates.map(({ entityId, fields, baseRevision = Infinity }) => {
+      const entity = entitiesById.get(entityId);
+      if (!entity) throw new UserFacingError(MISSING_ENTITY_MESSAGE);
+      const changedFields = selectChangedFields(entityType, entity, fields);
+      if (Object.keys(changedFields).length === 0) return entity;
+
+      const changedEntity = { ...applyChangedFields(entityType, entity, changedFields), updatedAt };
+      const previousFields = getCurrentValues(entityType, entity, changedFields);
+      changedEntities.push(changedEntity);
+      changes.push({
+        entityId,
+        changedFields,
+        updatedAt,
+        baseRevision: Math.min(entity.revision, baseRevision),
+      });
+      transaction.edits.push({ entityType, entityId, previousFields, changedFields });
+      return changedEntity;
+    });
+
+    await saveEntityRows(transaction, entityType, changedEntities);
+    await enqueueMutations(transaction, entityType, changes);
+    return entities;
+  });
+}
+
+export async function updateEntity<Type extends EntityType>(
   database: Database,
   entityType: Type,
   entityId: string,
   fields: EntityFields<Type>,
   options: UpdateOptions = {},
 ): Promise<Entity<Type>> {
-  return database.runTransaction(async (transaction) => {
-    const entity = await getEntity(transaction, entityType, entityId);
-    const changedFields: FieldValues = selectChangedFields(entityType, entity, fields);
-    if (Object.keys(changedFields).length === 0) return entity;
-
-    const updatedAt = new Date().toISOString();
-    const updatedEntity = { ...applyChangedFields(entityType, entity, changedFields), updatedAt };
-    const baseRevision = Math.min(entity.revision, options.baseRevision ?? Infinity);
-    await saveEntityRows(transaction, entityType, [updatedEntity]);
-    await enqueueMutations(transaction, entityType, [
-      { entityId, changedFields, updatedAt, baseRevision },
-    ]);
-    transaction.edits.push({
-      entityType,
-      entityId,
-      previousFields: getCurrentValues(entityType, entity, changedFields),
-      changedFields,
-    });
-    return updatedEntity;
-  });
+  const [entity] = await updateEntities(database, entityType, [{ entityId, fields, ...options }]);
+  if (!entity) throw new Error(`updateEntities returned no ${entityType}`);
+  return entity;
 }
 
 /** Sets `deletedAt`. A container's contents stay as they are, and are hidden through their ancestor. */
-export async function deleteEntity(
+export async function deleteEntities(
+  database: Database,
+  entityType: EntityType,
+  entityIds: string[],
+): Promise<void> {
+  const fields = { deletedAt: new Date().toISOString() };
+  await updateEntities(
+    database,
+    entityType,
+    entityIds.map((entityId) => ({ entityId, fields })),
+  );
+}
+
+export function deleteEntity(
   database: Database,
   entityType: EntityType,
   entityId: string,
 ): Promise<void> {
-  await updateEntity(database, entityType, entityId, { deletedAt: new Date().toISOString() });
+  return deleteEntities(database, entityType, [entityId]);
 }
 
 /** Deletes forever, on this device and on the server. */

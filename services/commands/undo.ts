@@ -1,10 +1,11 @@
-import { splitIntoMergeUnits, type FieldValues } from '@dayleaf/core';
+import { applyChangedFields, splitIntoMergeUnits, type FieldValues } from '@dayleaf/core';
 import { dequal } from 'dequal';
 import type { Database, EntityEdit } from '@/repositories/database';
-import { findEntity } from '@/repositories/entities';
+import { findEntities } from '@/repositories/entities';
 import type { Entity, EntityType } from '@/shared/api/entities';
+import { groupBy } from '@/shared/utils/collections';
 import { getCurrentValues } from './changedFields';
-import { deleteEntity, updateEntity } from './entities';
+import { updateEntities } from './entities';
 
 /** Runs `command` in one transaction and returns its edits, which `revertEdits` can undo. */
 export function recordEdits(
@@ -25,19 +26,42 @@ function hasValues(entityType: EntityType, entity: Entity, unitFields: FieldValu
   return dequal(getCurrentValues(entityType, entity, unitFields), unitFields);
 }
 
-async function revertEdit(
-  database: Database,
-  { entityType, entityId, previousFields, changedFields }: EntityEdit,
-): Promise<void> {
-  const entity = await findEntity(database, entityType, entityId);
-  if (!entity) return;
-  if (previousFields === null) return deleteEntity(database, entityType, entityId);
+function getRevertedFields(
+  entity: Entity,
+  { entityType, previousFields, changedFields }: EntityEdit,
+): FieldValues {
+  if (previousFields === null) return { deletedAt: new Date().toISOString() };
 
   const previousUnits = splitIntoMergeUnits(entityType, previousFields);
+  let revertedEntity = entity;
   for (const [unitName, unitFields] of splitIntoMergeUnits(entityType, changedFields)) {
     if (hasValues(entityType, entity, unitFields))
-      await updateEntity(database, entityType, entityId, previousUnits.get(unitName) ?? {});
+      revertedEntity = applyChangedFields(
+        entityType,
+        revertedEntity,
+        previousUnits.get(unitName) ?? {},
+      );
   }
+  return getCurrentValues(entityType, revertedEntity, changedFields);
+}
+
+/** Reverts the latest edit of every entity in one batch, and then the edits before those. */
+async function revertEditsOfType(
+  database: Database,
+  entityType: EntityType,
+  edits: EntityEdit[],
+): Promise<void> {
+  if (edits.length === 0) return;
+  const latestEditsById = new Map(edits.map((edit) => [edit.entityId, edit]));
+  const entities = await findEntities(database, entityType, [...latestEditsById.keys()]);
+  const updates = entities.flatMap((entity) => {
+    const edit = latestEditsById.get(entity.id);
+    return edit ? [{ entityId: entity.id, fields: getRevertedFields(entity, edit) }] : [];
+  });
+  await updateEntities(database, entityType, updates);
+
+  const earlierEdits = edits.filter((edit) => latestEditsById.get(edit.entityId) !== edit);
+  await revertEditsOfType(database, entityType, earlierEdits);
 }
 
 /**
@@ -46,6 +70,7 @@ async function revertEdit(
  */
 export function revertEdits(database: Database, edits: EntityEdit[]): Promise<EntityEdit[]> {
   return recordEdits(database, async (transaction) => {
-    for (const edit of [...edits].reverse()) await revertEdit(transaction, edit);
+    for (const [entityType, editsOfType] of groupBy(edits, (edit) => edit.entityType))
+      await revertEditsOfType(transaction, entityType, editsOfType);
   });
 }

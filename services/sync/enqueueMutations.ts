@@ -9,7 +9,7 @@ import {
 } from '@/repositories/outbox';
 import type { EntityType } from '@/shared/api/entities';
 
-interface LocalChange {
+export interface LocalChange {
   entityId: string;
   operation?: 'upsert' | 'purge';
   changedFields: FieldValues;
@@ -51,6 +51,7 @@ export async function enqueueMutations(
   entityType: EntityType,
   changes: LocalChange[],
 ): Promise<void> {
+  if (changes.length === 0) return;
   const mutationsByEntityId = await getUnappliedMutations(
     transaction,
     entityType,

@@ -1,7 +1,7 @@
 import { createTestDatabase } from '@/dev/testing/createTestDatabase';
 import { listEntityIds } from '@/repositories/entities';
 import { listPendingMutations } from '@/repositories/outbox';
-import { createEntity, getEntity, updateEntity } from '../entities';
+import { createEntity, getEntity, updateEntities, updateEntity } from '../entities';
 import { recordEdits, revertEdits } from '../undo';
 
 async function createDatabaseWithTodo() {
@@ -57,4 +57,40 @@ it('reverts an edit except for a field that changed again', async () => {
     title: 'Call landlord',
     priority: 'high',
   });
+});
+
+it('updates no entity of a batch when one of them is missing', async () => {
+  const { database, id } = await createDatabaseWithTodo();
+  const updates = [id, 'missing'].map((entityId) => ({ entityId, fields: { title: 'Pay rent' } }));
+
+  await expect(updateEntities(database, 'item', updates)).rejects.toThrow('no longer');
+
+  expect(await getEntity(database, 'item', id)).toMatchObject({ title: 'Call landlord' });
+});
+
+it('undoes several edits of one field back to its first value', async () => {
+  const { database, id } = await createDatabaseWithTodo();
+  const edits = await recordEdits(database, async (transaction) => {
+    await updateEntity(transaction, 'item', id, { title: 'Call plumber' });
+    await updateEntity(transaction, 'item', id, { title: 'Call electrician' });
+  });
+
+  await revertEdits(database, edits);
+
+  expect(await getEntity(database, 'item', id)).toMatchObject({ title: 'Call landlord' });
+});
+
+it('removes a record value when its addition is undone', async () => {
+  const database = await createTestDatabase();
+  const { id } = await createEntity(database, 'record', {
+    date: '2027-01-08',
+    values: { sleep: 420 },
+  });
+  const edits = await recordEdits(database, (transaction) =>
+    updateEntity(transaction, 'record', id, { values: { distance: 5 } }),
+  );
+
+  await revertEdits(database, edits);
+
+  expect((await getEntity(database, 'record', id)).values).toEqual({ sleep: 420 });
 });
