@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MoodFace } from '@/features/dayClosing/components/MoodFace';
 import { describeMood, getMoodColors } from '@/features/dayClosing/utils/moods';
-import { loadCalendarMonth } from '@/repositories/calendar';
-import { useLocalQuery } from '@/services/hooks/useLocalQuery';
+import type { CalendarDay } from '@/repositories/calendar';
 import type { ItemType } from '@/shared/api/generated';
 import type { DayAppearance } from '@/shared/components/MonthCalendar';
 import { ITEM_TYPE_APPEARANCE } from '@/shared/constants/itemAppearance';
@@ -17,6 +16,7 @@ const MOOD_FACE_SIZE = 28;
 
 interface PlanMonthProps {
   selectedDate: CalendarDate;
+  daysByDate: Record<CalendarDate, CalendarDay>;
   visibleTypes: ItemType[];
   /** Marks each day with its mood in place of the type dots. */
   showsMoods: boolean;
@@ -45,20 +45,16 @@ function MoodMarker({ mood }: { mood: number | null }): ReactElement {
 /** The month of `selectedDate`, with a dot for each type that a day holds. */
 export function PlanMonth({
   selectedDate,
+  daysByDate,
   visibleTypes,
   showsMoods,
   onSelectDate,
 }: PlanMonthProps): ReactElement {
-  const { today, timeZone } = useToday();
+  const { today } = useToday();
   const month = getMonthStart(selectedDate);
-  const { data: daysByDate } = useLocalQuery({
-    queryKey: ['calendarMonth', month, timeZone],
-    topics: ['item', 'routineLog', 'dayClose'],
-    load: (database) => loadCalendarMonth(database, month, timeZone),
-  });
 
   function getDayAppearance(date: CalendarDate): DayAppearance {
-    const day = daysByDate?.[date];
+    const day = daysByDate[date];
     const types = visibleTypes.filter((type) => day?.types.includes(type));
     const mood = day?.mood ?? null;
     const labels = types.map((type) => ITEM_TYPE_APPEARANCE[type].pluralLabel);
@@ -83,5 +79,5 @@ export function PlanMonth({
 
 const styles = StyleSheet.create({
   dot: { width: 5, height: 5, borderRadius: Radius.pill },
-  moodMarker: { height: MOOD_FACE_SIZE, marginVertical: Spacing.xxs },
+  moodMarker: { height: MOOD_FACE_SIZE, marginTop: Spacing.xxs, marginBottom: Spacing.sm },
 });

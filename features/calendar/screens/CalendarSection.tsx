@@ -2,9 +2,6 @@ import type { CalendarDate } from '@dayleaf/core';
 import { useState, type ReactElement } from 'react';
 import { openQuickCapture } from '@/features/capture/quickCaptureStore';
 import { ItemList } from '@/features/items/components/ItemList';
-import { loadAgenda } from '@/repositories/calendar';
-import { ITEM_LIST_TOPICS } from '@/repositories/items';
-import { useLocalQuery } from '@/services/hooks/useLocalQuery';
 import type { ItemType } from '@/shared/api/generated';
 import { IconButton } from '@/shared/components/IconButton';
 import { ListRow } from '@/shared/components/ListRow';
@@ -15,6 +12,7 @@ import { useToday } from '@/shared/hooks/useToday';
 import { formatDate } from '@/shared/utils/formatDate';
 import { AgendaHeader } from '../components/AgendaHeader';
 import { PlanMonth } from '../components/PlanMonth';
+import { useCalendar } from '../hooks/useCalendar';
 
 type CalendarFilter = 'all' | 'moods' | ItemType;
 
@@ -29,7 +27,7 @@ const FILTER_OPTIONS: Option<CalendarFilter>[] = [
 ];
 
 export function CalendarSection(): ReactElement {
-  const { today, timeZone } = useToday();
+  const { today } = useToday();
   // Null follows today over midnight.
   const [pickedDate, setPickedDate] = useState<CalendarDate | null>(null);
   const [filter, setFilter] = useState<CalendarFilter>('all');
@@ -40,13 +38,8 @@ export function CalendarSection(): ReactElement {
   const visibleTypes = selectedType ? [selectedType] : ITEM_TYPES;
   const filterLabel = selectedType && ITEM_TYPE_APPEARANCE[selectedType].pluralLabel;
 
-  const { data, isError, refetch } = useLocalQuery({
-    queryKey: ['agenda', date, timeZone],
-    topics: [...ITEM_LIST_TOPICS, 'routineLog'],
-    keepsPreviousData: true,
-    load: (database) => loadAgenda(database, date, timeZone),
-  });
-  const entries = data?.filter(({ item }) => visibleTypes.includes(item.type));
+  const { daysByDate, agendaQuery } = useCalendar(date);
+  const entries = agendaQuery.data?.filter(({ item }) => visibleTypes.includes(item.type));
   const addItem = (): void => openQuickCapture({ dueDate: date, type: selectedType });
 
   return (
@@ -66,12 +59,13 @@ export function CalendarSection(): ReactElement {
         }
       />
       <ItemList
-        query={{ data: entries, isError, refetch }}
+        query={{ ...agendaQuery, data: entries }}
         listDate={date}
         header={
           <>
             <PlanMonth
               selectedDate={date}
+              daysByDate={daysByDate}
               visibleTypes={visibleTypes}
               showsMoods={showsMoods}
               onSelectDate={(newDate) => setPickedDate(newDate === today ? null : newDate)}

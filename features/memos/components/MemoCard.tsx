@@ -15,6 +15,7 @@ import { Radius, Spacing } from '@/shared/constants/layout';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
 import { useToday } from '@/shared/hooks/useToday';
 import { formatRelativeDate } from '@/shared/utils/formatDate';
+import { describeMemoBody } from '../utils/memoPreview';
 import { MemoPreview } from './MemoPreview';
 
 export const CARD_MARGIN = 6;
@@ -37,6 +38,7 @@ export function MemoCard({ entry }: { entry: ItemListEntry }): ReactElement {
     <>
       <Touchable
         aria-label={`${item.title}, ${footnote}`}
+        accessibilityHint={describeMemoBody(item.body)}
         {...getAccessibilityActionProps(actions)}
         onPress={() => navigation.navigate('ItemEditor', { itemId: item.id })}
         onLongPress={() => sheets.openSheet('menu')}

@@ -1,4 +1,10 @@
-import { findNodes, getPlainText, truncateText, type DocumentNode } from '@dayleaf/core';
+import {
+  findNodes,
+  getChecklistProgress,
+  getPlainText,
+  truncateText,
+  type DocumentNode,
+} from '@dayleaf/core';
 
 const MAX_TEXT_LENGTH = 240;
 const MAX_ENTRY_COUNT = 3;
@@ -24,4 +30,12 @@ export function getMemoPreview(body: DocumentNode | null): MemoPreview {
       ...entries.filter((entry) => entry.isChecked),
     ].slice(0, MAX_ENTRY_COUNT),
   };
+}
+
+/** Returns the preview for screen readers, which cannot reach the text inside a labelled card. */
+export function describeMemoBody(body: DocumentNode | null): string {
+  const { checkedCount, totalCount } = getChecklistProgress(body);
+  return [totalCount > 0 && `${checkedCount} of ${totalCount} checked`, getMemoPreview(body).text]
+    .filter(Boolean)
+    .join(', ');
 }

@@ -63,17 +63,14 @@ export function RoutinesSection(): ReactElement {
         actions={<IconButton icon="plus" label="New routine" onPress={addRoutine} />}
       />
       <ArchiveFilter selectedStatus={status} onSelect={setStatus} />
-      <QueryView query={query}>
-        {(routines) => (
-          <FlashList
-            data={routines}
-            keyExtractor={({ item }) => item.id}
-            renderItem={({ item: routine }) => <RoutineRow routine={routine} />}
-            maintainVisibleContentPosition={{ disabled: true }}
-            ListEmptyComponent={emptyState}
-          />
-        )}
-      </QueryView>
+      <FlashList
+        key={status}
+        data={query.data}
+        keyExtractor={({ item }) => item.id}
+        renderItem={({ item: routine }) => <RoutineRow routine={routine} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={<QueryView query={query}>{() => emptyState}</QueryView>}
+      />
     </>
   );
 }

@@ -20,6 +20,7 @@ export function DueField({ values, onChange }: FieldProps): ReactElement {
         label={isDeadline ? 'Due' : 'Date'}
         value={date && formatDateAndTime(date, time, today)}
         valueColor={isOverdue ? 'danger' : undefined}
+        note={isOverdue ? 'Overdue' : null}
         onPress={() => setIsOpen(true)}
       />
       <DuePickerSheet
