@@ -11,7 +11,7 @@ import { and, between, isNull, type SQL } from 'drizzle-orm';
 import type { ItemType } from '@/shared/api/generated';
 import { groupBy } from '@/shared/utils/collections';
 import type { Database } from './database';
-import { ITEM_LIST_COLUMNS, matchDueRange, matchItems, type ItemListEntry } from './items';
+import { listItemEntries, matchDueRange, matchItems, type ItemListEntry } from './items';
 import { listRoutineOccurrences, listRoutines, loadRoutineHistories, NO_TIME } from './routines';
 import { dayCloses, items } from './schema/entities';
 
@@ -79,11 +79,8 @@ export async function loadAgenda(
   date: CalendarDate,
   timeZone: string,
 ): Promise<ItemListEntry[]> {
-  const dueEntries: ItemListEntry[] = await database.orm
-    .select(ITEM_LIST_COLUMNS)
-    .from(items)
-    .where(matchDueItems(date, date, timeZone))
-    .orderBy(items.createdAt);
+  const isDue = matchDueItems(date, date, timeZone);
+  const dueEntries = await listItemEntries(database, isDue, [items.createdAt]);
   const getTime = ({ item, occurrence }: ItemListEntry): string =>
     (occurrence ? getRuleOnDate(item, date)?.time : getDueTime(item, timeZone)) ?? NO_TIME;
 

@@ -3,7 +3,7 @@ import type { Item, ItemType } from '@/shared/api/generated';
 import type { Database } from './database';
 import { matchItems, type PageRequest } from './items';
 import { items } from './schema/entities';
-import { listSearchTerms } from './search';
+import { listSearchTerms, matchTerms } from './search';
 
 export type DrawerItem = Pick<Item, 'id' | 'type' | 'title'>;
 
@@ -17,7 +17,7 @@ function matchSearchText(searchText: string): SQL {
   const words = listSearchTerms(searchText);
   // Always true. It makes SQLite walk the `items_updated` index in place of sorting every item.
   if (words.length === 0) return gt(items.updatedAt, '');
-  const hasEveryWord = and(...words.map((word) => sql`instr(text, ${word})`));
+  const hasEveryWord = matchTerms(sql`text`, words);
   return sql`${items.id} in (select entity_id from search_entries where ${hasEveryWord})`;
 }
 

@@ -42,6 +42,20 @@ export async function findPurgedIds(
   return new Set(rows.filter((row) => row.entityType === entityType).map((row) => row.entityId));
 }
 
+/** Like `saveEntityRows`, for a write that changes nothing on screen and so reloads no query. */
+export async function saveEntityRowsSilently<Type extends EntityType>(
+  transaction: Transaction,
+  entityType: Type,
+  entities: Entity<Type>[],
+): Promise<void> {
+  await upsertRows<(typeof ENTITY_TABLES)[EntityType]>(
+    transaction,
+    ENTITY_TABLES[entityType],
+    entities,
+  );
+  await saveSearchEntries(transaction, entityType, entities);
+}
+
 /** Writes whole rows and their search text. */
 export async function saveEntityRows<Type extends EntityType>(
   transaction: Transaction,
@@ -49,12 +63,7 @@ export async function saveEntityRows<Type extends EntityType>(
   entities: Entity<Type>[],
 ): Promise<void> {
   if (entities.length === 0) return;
-  await upsertRows<(typeof ENTITY_TABLES)[EntityType]>(
-    transaction,
-    ENTITY_TABLES[entityType],
-    entities,
-  );
-  await saveSearchEntries(transaction, entityType, entities);
+  await saveEntityRowsSilently(transaction, entityType, entities);
   transaction.changedTopics.add(entityType);
 }
 

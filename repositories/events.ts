@@ -1,16 +1,11 @@
-import {
-  addCalendarDays,
-  getDueDate,
-  listCalendarDates,
-  normalizeSearchText,
-  type CalendarDate,
-} from '@dayleaf/core';
+import { addCalendarDays, getDueDate, listCalendarDates, type CalendarDate } from '@dayleaf/core';
 import { and, desc, inArray, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Item, Place } from '@/shared/api/generated';
 import { groupBy } from '@/shared/utils/collections';
 import type { Database } from './database';
 import { matchItems, type PageRequest } from './items';
 import { items } from './schema/entities';
+import { listSearchTerms, matchTerms } from './search';
 
 // A subquery on these skips rows without loading them. Unprompted, SQLite picks `items_updated`.
 const ITEMS_BY_DUE = sql`items indexed by items_due`;
@@ -53,15 +48,14 @@ function matchTag({ spellings }: EventTag): SQL {
   return sql`exists (select 1 from json_each(items.tags) where value in ${spellings})`;
 }
 
-/** Matches an event whose search text lacks none of `words`. */
 function matchWords(words: string[]): SQL {
   return sql`exists (
     select 1 from search_entries where entity_id = items.id and entity_type = 'item'
-    and not exists (select 1 from json_each(${JSON.stringify(words)}) where instr(text, value) = 0))`;
+    and ${matchTerms(sql`text`, words)})`;
 }
 
 function matchFilter({ scope, tag, searchText }: EventFilter): SQL | undefined {
-  const words = normalizeSearchText(searchText).split(/\s+/).filter(Boolean);
+  const words = listSearchTerms(searchText);
   return and(
     matchScope(scope),
     tag ? matchTag(tag) : undefined,

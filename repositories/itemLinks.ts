@@ -1,10 +1,10 @@
-import { normalizeSearchText } from '@dayleaf/core';
 import { and, desc, eq, inArray, isNull, sql } from 'drizzle-orm';
 import type { Item } from '@/shared/api/generated';
 import type { Database } from './database';
 import type { PageRequest } from './items';
 import { items } from './schema/entities';
 import { searchEntries } from './schema/local';
+import { listSearchTerms, matchTerms } from './search';
 import { isAnyOf } from './tableRows';
 
 export type ItemSummary = Pick<Item, 'id' | 'type' | 'title' | 'status'>;
@@ -18,10 +18,11 @@ const SUMMARY_COLUMNS = {
 
 /** Returns the ids of the items that store a link to `itemId`. */
 export async function listBacklinkIds({ orm }: Database, itemId: string): Promise<string[]> {
+  // The first condition selects the `items_links` index, which holds only items that have links.
   const rows = await orm
     .select({ id: items.id })
     .from(items)
-    .where(sql`instr(${items.linkedItemIds}, ${itemId}) > 0`);
+    .where(sql`${items.linkedItemIds} <> '[]' and instr(${items.linkedItemIds}, ${itemId}) > 0`);
   return rows.map((row) => row.id);
 }
 
@@ -40,17 +41,17 @@ export function searchItemTitles(
   query: string,
   { offset, limit }: PageRequest,
 ): Promise<ItemSummary[]> {
-  const words = normalizeSearchText(query).split(/\s+/).filter(Boolean);
   const pageIds = orm
     .select({ id: searchEntries.entityId })
     .from(searchEntries)
     .where(
       and(
         eq(searchEntries.entityType, 'item'),
-        ...words.map((word) => sql`instr(${searchEntries.title}, ${word}) > 0`),
+        matchTerms(sql`${searchEntries.title}`, listSearchTerms(query)),
       ),
     )
-    .orderBy(desc(searchEntries.updatedAt), searchEntries.entityId)
+    // Each write replaces an entry under a new rowid, so this scan can stop at the end of the page.
+    .orderBy(desc(sql`search_entries.rowid`))
     .limit(limit)
     .offset(offset);
   return orm

@@ -2,7 +2,7 @@ import { getTimeZoneOffsetMinutes, MILLISECONDS_PER_DAY } from '@dayleaf/core';
 import { and, count, desc, inArray, isNotNull, lt, sql, type SQL } from 'drizzle-orm';
 import type { ItemStatus, ItemType } from '@/shared/api/generated';
 import type { Database } from './database';
-import { ITEM_LIST_COLUMNS, matchItems, type ItemListEntry, type PageRequest } from './items';
+import { listItemEntries, matchItems, type ItemListEntry, type PageRequest } from './items';
 import { items } from './schema/entities';
 
 export type ItemSortOrder = 'dueAt' | 'priority' | 'title' | 'updatedAt' | 'closedAt';
@@ -81,11 +81,7 @@ export async function loadItemPage(
     .orderBy(...order)
     .limit(limit)
     .offset(offset);
-  return orm
-    .select(ITEM_LIST_COLUMNS)
-    .from(items)
-    .where(inArray(ROW_ID, pageRowIds))
-    .orderBy(...order);
+  return listItemEntries(database, inArray(ROW_ID, pageRowIds), order);
 }
 
 export function loadTodoPage(

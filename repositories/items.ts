@@ -1,8 +1,9 @@
 import { addCalendarDays, getInstantRange, toUtcMidnight, type CalendarDate } from '@dayleaf/core';
-import { and, eq, gte, inArray, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gte, inArray, isNull, lt, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Item, ItemStatus, ItemType } from '@/shared/api/generated';
 import type { ChangeTopic, Database } from './database';
 import { items } from './schema/entities';
+import { decodeRow, getColumnList } from './tableRows';
 import { TRASHED_PROJECT_IDS } from './trashedContainers';
 
 export interface PageRequest {
@@ -18,7 +19,7 @@ export interface ItemListEntry {
   occurrence?: { date: CalendarDate; isDone: boolean; isSkipped: boolean; streak: number };
 }
 
-const projectTitle = sql<string | null>`(
+const PROJECT_TITLE = sql`(
   select projects.title from board_elements
   join sheets on sheets.id = board_elements.sheet_id
   join projects on projects.id = sheets.project_id
@@ -26,10 +27,18 @@ const projectTitle = sql<string | null>`(
     and sheets.deleted_at is null and projects.id not in ${TRASHED_PROJECT_IDS}
   limit 1)`;
 
-/** The columns that make a query on `items` return `ItemListEntry` rows. */
-export const ITEM_LIST_COLUMNS = { item: items, projectTitle };
+export async function listItemEntries(
+  { orm }: Database,
+  condition: SQL | undefined,
+  order: SQLWrapper[],
+): Promise<ItemListEntry[]> {
+  const rows = await orm.values<[projectTitle: string | null, ...itemValues: unknown[]]>(sql`
+    select ${PROJECT_TITLE}, ${getColumnList(items)} from items
+    where ${condition} order by ${sql.join(order, sql`, `)}`);
+  return rows.map((row) => ({ projectTitle: row[0], item: decodeRow(items, row.slice(1)) }));
+}
 
-/** What a query with `ITEM_LIST_COLUMNS` reads. */
+/** What `listItemEntries` reads. */
 export const ITEM_LIST_TOPICS: ChangeTopic[] = [
   'item',
   'boardElement',
@@ -79,30 +88,26 @@ export async function hasAnyItem({ orm }: Database): Promise<boolean> {
 
 /** Returns the open items of `types` that are due on or before `date`, earliest first. */
 export function listOpenItemsDueBy(
-  { orm }: Database,
+  database: Database,
   types: ItemType[],
   date: CalendarDate,
   timeZone: string,
 ): Promise<ItemListEntry[]> {
-  return orm
-    .select(ITEM_LIST_COLUMNS)
-    .from(items)
-    .where(and(matchItems(types, ['open']), matchDueRange(null, date, timeZone)))
-    .orderBy(items.dueAt, items.createdAt);
+  const condition = and(matchItems(types, ['open']), matchDueRange(null, date, timeZone));
+  return listItemEntries(database, condition, [items.dueAt, items.createdAt]);
 }
 
 export function listItemsCompletedOn(
-  { orm }: Database,
+  database: Database,
   types: ItemType[],
   date: CalendarDate,
   timeZone: string,
 ): Promise<ItemListEntry[]> {
   const { startAt, endAt } = getInstantRange(date, date, timeZone);
-  return orm
-    .select(ITEM_LIST_COLUMNS)
-    .from(items)
-    .where(
-      and(matchItems(types, ['done']), gte(items.closedAt, startAt), lt(items.closedAt, endAt)),
-    )
-    .orderBy(items.closedAt);
+  const condition = and(
+    matchItems(types, ['done']),
+    gte(items.closedAt, startAt),
+    lt(items.closedAt, endAt),
+  );
+  return listItemEntries(database, condition, [items.closedAt]);
 }

@@ -2,6 +2,9 @@ import { createDatabase, type AccountDatabase, type Transaction } from './databa
 import statementsByVersion from './migrations/statements.json';
 import type { SqliteDriver } from './sqliteDriver';
 
+/** Holds the search text and the indexes of a large account. SQLite's default is 2,000. */
+const PAGE_CACHE_KIB = 32_000;
+
 export function getDatabaseFileName(accountId: string): string {
   return `${accountId}.db`;
 }
@@ -24,6 +27,8 @@ export async function openDatabase(
     accountId,
     await driver.openConnection(getDatabaseFileName(accountId)),
   );
+  await database.runStatement(`pragma cache_size = -${PAGE_CACHE_KIB}`, []);
+  await database.runStatement('pragma temp_store = memory', []);
   await database.runTransaction(applyMigrations);
   return database;
 }

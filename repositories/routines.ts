@@ -4,24 +4,21 @@ import {
   isRoutineScheduled,
   type CalendarDate,
 } from '@dayleaf/core';
-import {
-  createRoutineHistory,
-  getCurrentStreak,
-  getRoutineDayState,
-  type RoutineHistory,
-} from '@dayleaf/core/routines';
-import { and, between, isNull, sql } from 'drizzle-orm';
+import { getCurrentStreak, getRoutineDayState, type RoutineHistory } from '@dayleaf/core/routines';
 import type { ItemStatus } from '@/shared/api/generated';
-import { groupBy } from '@/shared/utils/collections';
 import type { Database } from './database';
 import { findEntity } from './entities';
-import { ITEM_LIST_COLUMNS, matchItems, type ItemListEntry } from './items';
-import { items, routineLogs } from './schema/entities';
-import { isAnyOf } from './tableRows';
+import { listItemEntries, matchItems, type ItemListEntry } from './items';
+import {
+  getMemoizedStreak,
+  loadLogDates,
+  parseRoutineHistory,
+  type DateRange,
+} from './routineLogs';
+import { items } from './schema/entities';
 
-/** Covers the current week, whichever day it starts on. */
-const RECENT_DAY_COUNT = 14;
-const LOOKBACK_GROWTH_FACTOR = 8;
+/** Covers the current week and most streaks. */
+const RECENT_DAY_COUNT = 60;
 
 /** Sorts after every wall-clock time. */
 export const NO_TIME = '24:00';
@@ -34,65 +31,51 @@ export interface RoutineProgress extends TrackedRoutine {
   streak: number;
 }
 
-export function listRoutines({ orm }: Database, statuses: ItemStatus[]): Promise<ItemListEntry[]> {
-  return orm
-    .select(ITEM_LIST_COLUMNS)
-    .from(items)
-    .where(matchItems(['routine'], statuses));
+export function listRoutines(database: Database, statuses: ItemStatus[]): Promise<ItemListEntry[]> {
+  return listItemEntries(database, matchItems(['routine'], statuses), [items.createdAt]);
 }
 
 /** Pairs each of `routines` with its logs in `range`, or with all its logs. */
 export async function loadRoutineHistories(
-  { orm }: Database,
+  database: Database,
   routines: ItemListEntry[],
-  range?: { startDate: CalendarDate; endDate: CalendarDate },
+  range?: DateRange,
 ): Promise<TrackedRoutine[]> {
-  if (routines.length === 0) return [];
-  const { itemId, date, done, skipped, deletedAt } = routineLogs;
-  const routineIds = routines.map(({ item }) => item.id);
-  // Grouping the dates brings a long history out of SQLite in a few rows rather than thousands.
-  const logGroups = await orm
-    .select({ itemId, done, skipped, dates: sql<string>`group_concat(${date})` })
-    .from(routineLogs)
-    .where(
-      and(
-        isAnyOf(itemId, routineIds),
-        range && between(date, range.startDate, range.endDate),
-        isNull(deletedAt),
-      ),
-    )
-    .groupBy(itemId, done, skipped);
-  const groupsByItemId = groupBy(logGroups, (group) => group.itemId);
-
-  return routines.map((routine) => {
-    const logs = (groupsByItemId.get(routine.item.id) ?? []).flatMap((group) =>
-      group.dates
-        .split(',')
-        .map((logDate) => ({ date: logDate, done: group.done, skipped: group.skipped })),
-    );
-    return { ...routine, history: createRoutineHistory(routine.item, logs) };
-  });
+  const itemIds = routines.map(({ item }) => item.id);
+  const logDatesByItemId = await loadLogDates(database, itemIds, range);
+  return routines.map((routine) => ({
+    ...routine,
+    history: parseRoutineHistory(routine.item, logDatesByItemId.get(routine.item.id)),
+  }));
 }
 
-/** Reads `dayCount` days of logs, and looks further back only for streaks that span all of them. */
+/** Reads the recent logs, and a whole history only for a streak that spans all of those. */
 async function loadProgress(
   database: Database,
   routines: ItemListEntry[],
   today: CalendarDate,
-  dayCount: number,
 ): Promise<RoutineProgress[]> {
-  if (routines.length === 0) return [];
-  const range = { startDate: addCalendarDays(today, -dayCount), endDate: today };
-  const resolvedRoutines: RoutineProgress[] = [];
-  const unresolvedRoutines: ItemListEntry[] = [];
-  for (const routine of await loadRoutineHistories(database, routines, range)) {
-    const { streak, breakDate } = getCurrentStreak(routine.history, today);
-    if (breakDate >= range.startDate) resolvedRoutines.push({ ...routine, streak });
-    else unresolvedRoutines.push(routine);
-  }
-  return resolvedRoutines.concat(
-    await loadProgress(database, unresolvedRoutines, today, dayCount * LOOKBACK_GROWTH_FACTOR),
-  );
+  const startDate = addCalendarDays(today, -RECENT_DAY_COUNT);
+  const trackedRoutines = await loadRoutineHistories(database, routines, {
+    startDate,
+    endDate: today,
+  });
+  const recentProgress = trackedRoutines.map((routine) => ({
+    routine,
+    ...getCurrentStreak(routine.history, today),
+  }));
+  const longStreakIds = recentProgress
+    .filter(({ breakDate }) => breakDate < startDate)
+    .map(({ routine }) => routine.item.id);
+  const allLogDatesByItemId = await loadLogDates(database, longStreakIds);
+
+  return recentProgress.map(({ routine, streak }) => {
+    const logDates = allLogDatesByItemId.get(routine.item.id);
+    return {
+      ...routine,
+      streak: logDates ? getMemoizedStreak({ routine: routine.item, logDates, today }) : streak,
+    };
+  });
 }
 
 /** Returns today's routines first, by time of day. Each `history` holds at least the last two weeks. */
@@ -102,7 +85,7 @@ export async function listRoutineProgress(
   today: CalendarDate,
 ): Promise<RoutineProgress[]> {
   const routines = await listRoutines(database, statuses);
-  const progress = await loadProgress(database, routines, today, RECENT_DAY_COUNT);
+  const progress = await loadProgress(database, routines, today);
   const getSortKey = ({ item }: ItemListEntry): string =>
     [
       isRoutineScheduled(item, today) ? 0 : 1,

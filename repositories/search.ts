@@ -50,7 +50,8 @@ export function listSearchTerms(query: string): string[] {
   ];
 }
 
-function matchTerms(column: SQL, terms: string[]): SQL {
+/** Matches the rows whose `column` contains every one of `terms`. */
+export function matchTerms(column: SQL, terms: string[]): SQL {
   const conditions = terms.map(
     (term) => sql`${column} like ${`%${term.replace(/[\\%_]/g, '\\$&')}%`} escape '\\'`,
   );
@@ -61,10 +62,6 @@ function matchTag(tag: string): SQL {
   // Each tag is one line of the entry. The first condition spares most rows the concatenation.
   const tagLine = `\n#${normalizeSearchText(tag)}`;
   return sql`${matchTerms(sql`text`, [tagLine])} and instr(text || char(10), ${`${tagLine}\n`})`;
-}
-
-function matchStatus(status: ItemStatus): SQL {
-  return sql`(select status from items where items.id = entity_id) = ${status}`;
 }
 
 /**
@@ -80,7 +77,7 @@ export async function searchItems(
   const condition = and(
     matchTerms(sql`text`, terms),
     tag ? matchTag(tag) : undefined,
-    status ? matchStatus(status) : undefined,
+    status ? sql`status = ${status}` : undefined,
     IS_OUTSIDE_TRASH,
   );
   // Parallel arrays in one value cost far less to bring out of SQLite than a row per match.

@@ -1,12 +1,14 @@
 import { getElementText, getPlainText, normalizeSearchText } from '@dayleaf/core';
 import { and, eq } from 'drizzle-orm';
 import type { Entity, EntityType } from '@/shared/api/entities';
+import type { ItemStatus } from '@/shared/api/generated';
 import type { Transaction } from './database';
 import { searchEntries } from './schema/local';
 import { isAnyOf, upsertRows } from './tableRows';
 
 interface SearchableText {
   category?: string;
+  status?: ItemStatus;
   title: string;
   details: string[];
 }
@@ -15,6 +17,7 @@ interface SearchableText {
 const TEXT_SELECTORS: { [Type in EntityType]?: (entity: Entity<Type>) => SearchableText } = {
   item: (item) => ({
     category: item.type,
+    status: item.status,
     title: item.title,
     details: [
       getPlainText(item.body),
@@ -66,7 +69,7 @@ export async function saveSearchEntries<Type extends EntityType>(
   const entries: (typeof searchEntries.$inferInsert)[] = [];
   const unsearchableIds: string[] = [];
   for (const entity of entities) {
-    const { category = entityType, title, details } = selectText(entity);
+    const { category = entityType, status, title, details } = selectText(entity);
     const text = normalizeSearchText([title, ...details].join('\n').trim());
     if (entity.deletedAt !== null || text === '') unsearchableIds.push(entity.id);
     else
@@ -74,6 +77,7 @@ export async function saveSearchEntries<Type extends EntityType>(
         entityId: entity.id,
         entityType,
         category,
+        status,
         updatedAt: entity.updatedAt,
         title: normalizeSearchText(title),
         text,

@@ -3,6 +3,7 @@ import { and, count, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { BoardElement, Item, RichText } from '@/shared/api/generated';
 import type { Database } from './database';
 import { boardElements, items } from './schema/entities';
+import { selectRowsWhere } from './tableRows';
 
 /** What a card draws of its item. */
 export interface CardItem extends Pick<
@@ -22,6 +23,12 @@ export interface SheetContent {
   itemsById: Record<string, CardItem>;
 }
 
+/** What decides a card's column, through `getColumnIndex`, and its position in that column. */
+export interface CardPlacement
+  extends Pick<BoardElement, 'id' | 'order'>, Pick<Item, 'type' | 'status' | 'columnStatusId'> {
+  itemId: string;
+}
+
 /** Returns undefined for every kind but a card. */
 export function getCardItem(
   { itemId }: Pick<BoardElement, 'itemId'>,
@@ -36,10 +43,10 @@ function matchSheetElements(sheetId: string): SQL | undefined {
 
 /** Returns the elements of a sheet in manual order, archived ones included. */
 export async function listSheetElements(
-  { orm }: Database,
+  database: Database,
   sheetId: string,
 ): Promise<BoardElement[]> {
-  const elements = await orm.select().from(boardElements).where(matchSheetElements(sheetId));
+  const elements = await selectRowsWhere(database, boardElements, matchSheetElements(sheetId));
   return elements.sort(compareByOrder);
 }
 
@@ -49,6 +56,18 @@ export async function countSheetElements({ orm }: Database, sheetId: string): Pr
     .from(boardElements)
     .where(matchSheetElements(sheetId));
   return row?.elementCount ?? 0;
+}
+
+/** Returns the cards of a sheet in manual order, archived ones included, without their content. */
+export function listCardPlacements({ orm }: Database, sheetId: string): Promise<CardPlacement[]> {
+  const { id, order } = boardElements;
+  const { id: itemId, type, status, columnStatusId } = items;
+  return orm
+    .select({ id, order, itemId, type, status, columnStatusId })
+    .from(boardElements)
+    .innerJoin(items, eq(items.id, boardElements.itemId))
+    .where(and(matchSheetElements(sheetId), isNull(items.deletedAt)))
+    .orderBy(order, id);
 }
 
 async function listCardItems({ orm }: Database, sheetId: string): Promise<CardItem[]> {

@@ -55,6 +55,12 @@ export const items = sqliteTable(
     index('items_due').on(table.type, table.status, table.dueAt).where(IS_LIVE),
     index('items_closed').on(table.type, table.status, table.closedAt).where(IS_LIVE),
     index('items_updated').on(table.type, table.status, table.updatedAt).where(IS_LIVE),
+    index('items_tags')
+      .on(table.tags)
+      .where(sql`${IS_LIVE} and tags <> '[]'`),
+    index('items_links')
+      .on(table.linkedItemIds)
+      .where(sql`linked_item_ids <> '[]'`),
     index('items_alarm')
       .on(table.alarmAt)
       .where(sql`alarm_at is not null`),
@@ -74,7 +80,14 @@ export const routineLogs = sqliteTable(
     skipped: integer(BOOLEAN_MODE).notNull(),
   },
   (table) => [
-    index('routine_logs_item').on(table.itemId, table.date),
+    // It covers the query of a streak, which reads years of logs.
+    index('routine_logs_item').on(
+      table.itemId,
+      table.date,
+      table.done,
+      table.skipped,
+      table.deletedAt,
+    ),
     index('routine_logs_date').on(table.date),
   ],
 );

@@ -9,7 +9,7 @@ import {
   uniqueIndex,
 } from 'drizzle-orm/sqlite-core';
 import type { EntityType } from '@/shared/api/entities';
-import type { EntityChange } from '@/shared/api/generated';
+import type { EntityChange, ItemStatus } from '@/shared/api/generated';
 
 export const outbox = sqliteTable(
   'outbox',
@@ -69,6 +69,8 @@ export const searchEntries = sqliteTable(
     title: text().notNull(),
     /** Everything searchable, the title included. */
     text: text().notNull(),
+    /** Set for an item. */
+    status: text().$type<ItemStatus>(),
   },
   (table) => [uniqueIndex('search_entries_entity').on(table.entityId, table.entityType)],
 );

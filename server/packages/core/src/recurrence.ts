@@ -27,34 +27,45 @@ export interface RoutineSchedule {
 
 // Intervals count Monday-based weeks, so the week-start setting never moves an occurrence.
 const MONDAY = 1;
+const MIN_MONTH_LENGTH = 28;
 
 function getMonthIndex(date: CalendarDate): number {
   const midnight = toUtcMidnight(date);
   return midnight.getUTCFullYear() * 12 + midnight.getUTCMonth();
 }
 
-export function isRuleOccurrence(rule: RecurrenceRule, date: CalendarDate): boolean {
-  if (date < rule.startDate) return false;
-  switch (rule.freq) {
+function matchesRuleDays({ freq, days, startDate }: RecurrenceRule, date: CalendarDate): boolean {
+  switch (freq) {
     case 'daily':
-      return countDaysBetween(rule.startDate, date) % rule.interval === 0;
-    case 'weekly': {
-      const weekdays = rule.days.length > 0 ? rule.days : [getWeekday(rule.startDate)];
-      const weekCount = Math.floor(
-        countDaysBetween(getWeekStart(rule.startDate, MONDAY), date) / 7,
-      );
-      return weekCount % rule.interval === 0 && weekdays.includes(getWeekday(date));
-    }
+      return true;
+    case 'weekly':
+      return (days.length > 0 ? days : [getWeekday(startDate)]).includes(getWeekday(date));
     case 'monthly': {
-      const days = rule.days.length > 0 ? rule.days : [getDayOfMonth(rule.startDate)];
-      const monthCount = getMonthIndex(date) - getMonthIndex(rule.startDate);
-      const lastDay = getDayOfMonth(getMonthEnd(date));
-      return (
-        monthCount % rule.interval === 0 &&
-        days.some((day) => Math.min(day, lastDay) === getDayOfMonth(date))
+      const dayOfMonth = getDayOfMonth(date);
+      const isMonthEnd = dayOfMonth >= MIN_MONTH_LENGTH && date === getMonthEnd(date);
+      return (days.length > 0 ? days : [getDayOfMonth(startDate)]).some((day) =>
+        isMonthEnd ? day >= dayOfMonth : day === dayOfMonth,
       );
     }
   }
+}
+
+/** Counts the days, weeks or months from the start of the rule to `date`. */
+function countRulePeriods({ freq, startDate }: RecurrenceRule, date: CalendarDate): number {
+  switch (freq) {
+    case 'daily':
+      return countDaysBetween(startDate, date);
+    case 'weekly':
+      return Math.floor(countDaysBetween(getWeekStart(startDate, MONDAY), date) / 7);
+    case 'monthly':
+      return getMonthIndex(date) - getMonthIndex(startDate);
+  }
+}
+
+/** Streaks and statistics call this for every day of years, so the cheapest conditions come first. */
+export function isRuleOccurrence(rule: RecurrenceRule, date: CalendarDate): boolean {
+  if (date < rule.startDate || !matchesRuleDays(rule, date)) return false;
+  return rule.interval === 1 || countRulePeriods(rule, date) % rule.interval === 0;
 }
 
 /** Returns the rule that governs `date`, so that a rule change never rewrites past days. */
