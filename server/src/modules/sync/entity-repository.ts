@@ -15,7 +15,7 @@ export async function loadStoredEntities(
   const { table, entityJson } = ENTITY_SQL[entityType];
   const ids = sql.param(entityIds);
   const { rows } = await executor.execute<StoredEntityRow>(sql`
-    select id as "entityId", revision::float8, ${entityJson} as fields, field_writes as "fieldWrites"
+    select id as "entityId", revision::float8, ${entityJson}::json as fields, field_writes as "fieldWrites"
     from ${table} where owner_id = ${ownerId} and id = any(${ids}::uuid[])
     union all
     select entity_id, revision::float8, null, '[]' from tombstones
@@ -31,12 +31,12 @@ async function upsertRows(
 ): Promise<void> {
   const { table, columnNames, recordDefinition, upsertAssignments } = ENTITY_SQL[entityType];
   const rows = entities.map(({ entityId, revision, fields, fieldWrites }) => ({
+    fieldWrites,
+    jsonLength: JSON.stringify(fields).length,
     ...fields,
     ownerId,
     id: entityId,
     revision,
-    fieldWrites,
-    jsonLength: JSON.stringify(fields).length,
   }));
   await executor.execute(sql`
     insert into ${table} (${columnNames})

@@ -1,106 +1,82 @@
-import { ENTITY_TYPES, type EntityType } from '@dayleaf/core';
+import { ENTITY_TYPES } from '@dayleaf/core';
 import { httpErrors } from '@fastify/sensible';
 import { eq, sql } from 'drizzle-orm';
-import type { Database, Executor } from '../../db/database';
+import type { Database } from '../../db/database';
 import { accounts } from '../../db/tables/accounts';
 import { syncEpochs } from '../../db/tables/sync';
 import { ENTITY_SQL } from './entity-sql';
-import type { EntityChange, PullResponse } from './schemas';
+import type { PullResponse } from './schemas';
 
-const MAX_PAGE_ROW_COUNT = 2000;
-const MAX_PAGE_JSON_LENGTH = 4_000_000;
+/** A device stores a page in one transaction, which its screens' queries wait for. */
+const MAX_PAGE_ROW_COUNT = sql`1000`;
+const MAX_PAGE_JSON_LENGTH = sql`4000000`;
 
-/** The last revision that the page takes from a table; `entityType` is null for tombstones. */
-type PageSource = { entityType: EntityType | null; lastRevision: number };
+// Planning a statement on every table takes longer than running it. The subqueries hide the
+// values from the planner, which then keeps one plan for all requests.
+const OWNER_ID = sql`(select ${sql.placeholder('ownerId')}::uuid)`;
+const CURSOR = sql`(select ${sql.placeholder('cursor')}::bigint)`;
 
-async function loadSyncState(
-  executor: Executor,
-  ownerId: string,
-): Promise<{ latestRevision: number; syncEpoch: string }> {
-  const [state] = await executor
-    .select({ latestRevision: accounts.revision, syncEpoch: syncEpochs.id })
+const TABLE_SELECTIONS = [
+  ...ENTITY_TYPES.map((entityType) => {
+    const { table, entityJson } = ENTITY_SQL[entityType];
+    return sql`
+      select owner_id, revision, json_length,
+        ${entityType}::text as entity_type, id as entity_id, ${entityJson} as entity
+      from ${table}`.inlineParams();
+  }),
+  sql`select owner_id, revision, 0, entity_type, entity_id, 'null' from tombstones`,
+];
+
+const UNPULLED_ROWS = sql`
+  (${sql.join(TABLE_SELECTIONS, sql` union all `)}) as synced_rows
+  where owner_id = ${OWNER_ID} and revision > ${CURSOR}`;
+
+/** Finds the last revision of the page without reading any content. */
+const PAGE = sql`(
+  select max(revision) as last_revision
+  from (
+    select revision, sum(json_length) over (order by revision) - json_length as preceding_length
+    from ${UNPULLED_ROWS} order by revision limit ${MAX_PAGE_ROW_COUNT}
+  ) as candidates
+  where preceding_length < ${MAX_PAGE_JSON_LENGTH}) as page`;
+
+const CHANGES_JSON = sql<string>`(
+  select coalesce(string_agg(change, ',' order by revision), '')
+  from (
+    select revision,
+      concat('{"entityType":"', entity_type, '","entityId":"', entity_id, '","entity":', entity, '}') as change
+    from ${UNPULLED_ROWS} and revision <= page.last_revision
+  ) as changes)`;
+
+/** Returns the page of changes after `cursor` as the JSON text of a `PullResponse`. */
+type PullChanges = (ownerId: string, cursor: number) => Promise<string>;
+
+/**
+ * A pull is one statement, so one snapshot covers all tables and no change is skipped. Its rows
+ * were validated on push, so PostgreSQL's JSON reaches the device without being parsed here.
+ */
+export function preparePullChanges(database: Database): PullChanges {
+  const statement = database
+    .select({
+      changesJson: CHANGES_JSON,
+      cursor: sql<number>`coalesce(page.last_revision, accounts.revision)::float8`,
+      latestRevision: accounts.revision,
+      syncEpoch: sql<string>`(select id from ${syncEpochs})`,
+    })
     .from(accounts)
-    .crossJoin(syncEpochs)
-    .where(eq(accounts.id, ownerId));
-  if (!state) throw httpErrors.notFound('The account no longer exists');
-  return state;
-}
+    .crossJoin(PAGE)
+    .where(eq(accounts.id, OWNER_ID))
+    .prepare('pull_changes');
 
-/** Finds the tables and revisions of the next page without reading any content. */
-async function findPageSources(
-  executor: Executor,
-  ownerId: string,
-  cursor: number,
-): Promise<PageSource[]> {
-  const nextRows = sql`where owner_id = ${ownerId} and revision > ${cursor} order by revision limit ${MAX_PAGE_ROW_COUNT}`;
-  const selections = [
-    ...ENTITY_TYPES.map(
-      (entityType) =>
-        sql`(select ${entityType} as entity_type, revision, json_length from ${ENTITY_SQL[entityType].table} ${nextRows})`,
-    ),
-    sql`(select null, revision, 0 from tombstones ${nextRows})`,
-  ];
-  const { rows } = await executor.execute<PageSource>(sql`
-    select entity_type as "entityType", max(revision)::float8 as "lastRevision"
-    from (
-      select entity_type, revision, sum(json_length) over (order by revision) - json_length as preceding_length
-      from (${sql.join(selections, sql` union all `)}) as candidates
-      order by revision limit ${MAX_PAGE_ROW_COUNT}
-    ) as page
-    where preceding_length < ${MAX_PAGE_JSON_LENGTH}
-    group by entity_type`);
-  return rows;
-}
-
-async function loadChanges(
-  executor: Executor,
-  ownerId: string,
-  cursor: number,
-  { entityType, lastRevision }: PageSource,
-): Promise<EntityChange[]> {
-  const selection = entityType
-    ? sql`${entityType} as "entityType", id as "entityId", ${ENTITY_SQL[entityType].entityJson} as entity from ${ENTITY_SQL[entityType].table}`
-    : sql`entity_type as "entityType", entity_id as "entityId", null as entity from tombstones`;
-  const { rows } = await executor.execute<EntityChange>(sql`
-    select ${selection}
-    where owner_id = ${ownerId} and revision > ${cursor} and revision <= ${lastRevision}
-    order by revision`);
-  return rows;
-}
-
-async function loadPage(
-  executor: Executor,
-  ownerId: string,
-  cursor: number,
-): Promise<PullResponse> {
-  const state = await loadSyncState(executor, ownerId);
-  const sources =
-    cursor < state.latestRevision ? await findPageSources(executor, ownerId, cursor) : [];
-  const changes: EntityChange[] = [];
-  for (const source of sources)
-    changes.push(...(await loadChanges(executor, ownerId, cursor, source)));
-
-  const nextCursor =
-    sources.length > 0
-      ? Math.max(...sources.map((source) => source.lastRevision))
-      : state.latestRevision;
-  return {
-    ...state,
-    changes,
-    cursor: nextCursor,
-    hasMore: nextCursor < state.latestRevision,
-    serverTimestamp: new Date().toISOString(),
+  return async (ownerId, cursor) => {
+    const [row] = await statement.execute({ ownerId, cursor });
+    if (!row) throw httpErrors.notFound('The account no longer exists');
+    const { changesJson, ...state } = row;
+    const otherFields: Omit<PullResponse, 'changes'> = {
+      ...state,
+      hasMore: state.cursor < state.latestRevision,
+      serverTimestamp: new Date().toISOString(),
+    };
+    return `{"changes":[${changesJson}],${JSON.stringify(otherFields).slice(1)}`;
   };
-}
-
-/** Returns the next page of changes after `cursor`. One snapshot covers all tables, so none is skipped. */
-export function pullChanges(
-  database: Database,
-  ownerId: string,
-  cursor: number,
-): Promise<PullResponse> {
-  return database.transaction((executor) => loadPage(executor, ownerId, cursor), {
-    isolationLevel: 'repeatable read',
-    accessMode: 'read only',
-  });
 }

@@ -65,8 +65,8 @@ export async function pushMutations(
       request.mutations,
     );
     const resolvedMutations = mutations.map((mutation) => ({
-      ...resolveMutation(mutation, origin),
       id: mutation.id,
+      ...resolveMutation(mutation, origin),
     }));
     const purges = resolvedMutations.filter((mutation) => mutation.operation === 'purge');
     const attachmentIds = await listReferencedAttachmentIds(transaction.executor, ownerId, purges);

@@ -2,16 +2,19 @@ import { MAX_PUSH_BATCH_BYTES } from '@dayleaf/core';
 import type { RoutesPlugin } from '../../context';
 import { errorResponses } from '../../schemas';
 import { findMissingAttachmentIds } from '../trash/attachment-references';
-import { pullChanges } from './pull-service';
+import { preparePullChanges } from './pull-service';
 import { pushMutations } from './push-service';
 import {
   pullQuerySchema,
   pullResponseSchema,
   pushRequestSchema,
   pushResponseSchema,
+  type PullQuery,
 } from './schemas';
 
 export const syncRoutes: RoutesPlugin = async (app, { context }) => {
+  const pullChanges = preparePullChanges(context.database);
+
   app.post(
     '/sync/push',
     {
@@ -36,7 +39,7 @@ export const syncRoutes: RoutesPlugin = async (app, { context }) => {
     },
   );
 
-  app.get(
+  app.get<{ Querystring: PullQuery; Reply: string }>(
     '/sync/pull',
     {
       schema: {
@@ -44,9 +47,10 @@ export const syncRoutes: RoutesPlugin = async (app, { context }) => {
         querystring: pullQuerySchema,
         response: { 200: pullResponseSchema, ...errorResponses },
       },
-      // Rows were validated on push, and validating a page again costs five times its serialization.
-      serializerCompiler: () => (page) => JSON.stringify(page),
     },
-    (request) => pullChanges(context.database, request.accountId, request.query.cursor),
+    async ({ accountId, query }, reply) => {
+      const pageJson = await pullChanges(accountId, query.cursor);
+      return reply.type('application/json').send(pageJson);
+    },
   );
 };

@@ -79,5 +79,5 @@ export const pullResponseSchema = z
 export type Mutation = z.infer<typeof mutationSchema>;
 export type PushRequest = z.infer<typeof pushRequestSchema>;
 export type MutationResult = z.infer<typeof mutationResultSchema>;
-export type EntityChange = z.infer<typeof entityChangeSchema>;
+export type PullQuery = z.infer<typeof pullQuerySchema>;
 export type PullResponse = z.infer<typeof pullResponseSchema>;

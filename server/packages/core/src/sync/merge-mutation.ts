@@ -96,10 +96,10 @@ function createStoredEntity(mutation: ResolvedMutation, revision: number): Mutat
     };
   }
   const defaults = {
-    ...ENTITY_DEFINITIONS[entityType].defaults,
     createdAt: updatedAt,
     updatedAt,
     deletedAt: null,
+    ...ENTITY_DEFINITIONS[entityType].defaults,
   };
   const fields = applyChangedFields(entityType, defaults, changedFields);
   const units = [...splitIntoMergeUnits(entityType, changedFields).keys()];

@@ -14,7 +14,9 @@ export function splitIntoMergeUnits(
       }
     } else {
       const unitName = fieldGroups.find((group) => group.includes(fieldName))?.[0] ?? fieldName;
-      units.set(unitName, { ...units.get(unitName), [fieldName]: value });
+      const unitFields = units.get(unitName) ?? {};
+      unitFields[fieldName] = value;
+      units.set(unitName, unitFields);
     }
   }
   return units;
