@@ -6,6 +6,7 @@ import { StartupError } from '../startup-error';
 
 const POOL_SIZE = 20;
 const CONNECTION_TIMEOUT_MS = 10_000;
+const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
@@ -23,7 +24,20 @@ export function createDatabase(databaseUrl: string, logger: FastifyBaseLogger): 
     logger.warn({ err }, 'PostgreSQL connection lost');
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
-  return drizzle(pool, { casing: 'snake_case' });
+  return drizzle(pool, DRIZZLE_CONFIG);
+}
+
+/** Use this in place of `database.transaction`, which never releases a connection whose `begin` fails. */
+export async function runTransaction<Result>(
+  database: Database,
+  operation: (executor: Executor) => Promise<Result>,
+): Promise<Result> {
+  const client = await database.$client.connect();
+  try {
+    return await drizzle(client, DRIZZLE_CONFIG).transaction(operation);
+  } finally {
+    client.release();
+  }
 }
 
 /** Like `createDatabase`, but throws a StartupError unless PostgreSQL answers. */

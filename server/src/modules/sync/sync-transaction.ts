@@ -1,7 +1,7 @@
 import { httpErrors } from '@fastify/sensible';
 import { eq, inArray } from 'drizzle-orm';
 import type { AppContext } from '../../context';
-import type { Executor } from '../../db/database';
+import { runTransaction, type Executor } from '../../db/database';
 import { accounts } from '../../db/tables/accounts';
 
 /** A transaction that holds the row lock of each account in `revisionsByAccountId`. */
@@ -24,7 +24,7 @@ export async function runSyncTransaction<Result>(
 ): Promise<Result> {
   const changedRevisions = new Map<string, number>();
   const commitCallbacks: (() => void)[] = [];
-  const result = await context.database.transaction(async (executor) => {
+  const result = await runTransaction(context.database, async (executor) => {
     // Locking in id order prevents a deadlock between two transactions on the same accounts.
     const lockedAccounts = await executor
       .select({ id: accounts.id, revision: accounts.revision })
