@@ -2,6 +2,7 @@ import { createId } from '@dayleaf/core';
 import type {
   Account,
   CreateSessionData,
+  DeleteAccountData,
   DeleteSessionData,
   GetAccountData,
   RequestSignInCodeData,
@@ -69,10 +70,25 @@ const updateAccount: FakeRoute<UpdateAccountData, Account> = {
   },
 };
 
+const deleteAccount: FakeRoute<DeleteAccountData> = {
+  method: 'delete',
+  url: '/account',
+  handleRequest: (request) => {
+    const account = authenticateRequest(request);
+    const { accountsByEmail, accountsByToken, codesByEmail } = request.state;
+    accountsByEmail.delete(account.profile.email);
+    codesByEmail.delete(account.profile.email);
+    for (const [token, tokenAccount] of accountsByToken)
+      if (tokenAccount === account) accountsByToken.delete(token);
+    return { status: 204 };
+  },
+};
+
 export const authRoutes: FakeRoute[] = [
   requestSignInCode,
   createSession,
   deleteSession,
   getAccount,
   updateAccount,
+  deleteAccount,
 ];

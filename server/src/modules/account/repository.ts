@@ -1,7 +1,7 @@
 import { httpErrors } from '@fastify/sensible';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Executor } from '../../db/database';
-import { accounts } from '../../db/tables/accounts';
+import { accounts, signInCodes } from '../../db/tables/accounts';
 import type { Account } from './schemas';
 
 const accountColumns = {
@@ -41,4 +41,17 @@ export async function updateDisplayName(
       .where(eq(accounts.id, accountId))
       .returning(accountColumns),
   );
+}
+
+/** Every row with an `ownerColumn` goes with its account, by cascade. */
+export async function deleteAccountRows(executor: Executor, { id, email }: Account): Promise<void> {
+  await executor.delete(accounts).where(eq(accounts.id, id));
+  await executor.delete(signInCodes).where(eq(signInCodes.email, email));
+}
+
+/** A job that works for one account has the account's id in its key. */
+export async function removeJobsOfAccount(executor: Executor, accountId: string): Promise<void> {
+  await executor.execute(sql`
+    select graphile_worker.remove_job(key) from graphile_worker.jobs
+    where strpos(key, ${accountId}) > 0`);
 }

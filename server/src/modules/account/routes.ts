@@ -1,7 +1,8 @@
 import type { RoutesPlugin } from '../../context';
-import { errorResponses } from '../../schemas';
+import { errorResponses, noContentSchema } from '../../schemas';
 import { getAccount, updateDisplayName } from './repository';
 import { accountSchema, accountUpdateSchema } from './schemas';
+import { deleteAccount } from './service';
 
 export const accountRoutes: RoutesPlugin = async (app, { context }) => {
   app.get(
@@ -27,6 +28,20 @@ export const accountRoutes: RoutesPlugin = async (app, { context }) => {
       );
       context.events.emitProfileChanged(account.id);
       return account;
+    },
+  );
+
+  app.delete(
+    '/account',
+    {
+      schema: {
+        operationId: 'deleteAccount',
+        response: { 204: noContentSchema, ...errorResponses },
+      },
+    },
+    async (request, reply) => {
+      await deleteAccount(context, request.accountId);
+      return reply.code(204).send(null);
     },
   );
 };

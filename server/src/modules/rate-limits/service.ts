@@ -1,5 +1,5 @@
 import { httpErrors } from '@fastify/sensible';
-import { lt, sql } from 'drizzle-orm';
+import { like, lt, sql } from 'drizzle-orm';
 import type { Executor } from '../../db/database';
 import { rateLimits } from '../../db/tables/accounts';
 import { hashText } from '../../hash';
@@ -12,8 +12,8 @@ interface HourlyLimit {
   subject: string;
 }
 
-export function getRateLimitKey(name: string, subject: string): string {
-  return hashText(`${name}:${subject}`);
+function getRateLimitKey(name: string, subject: string): string {
+  return `${hashText(subject)}:${hashText(name)}`;
 }
 
 /** Counts a request and throws a 429 past `maxCount`. The counter is shared by all instances. */
@@ -40,6 +40,13 @@ export async function enforceHourlyLimit(
   if (counter && counter.requestCount > maxCount) {
     throw httpErrors.tooManyRequests(`Exceeded the limit of ${maxCount} ${name} per hour`);
   }
+}
+
+export async function deleteRateLimitsOfSubject(
+  executor: Executor,
+  subject: string,
+): Promise<void> {
+  await executor.delete(rateLimits).where(like(rateLimits.keyHash, `${hashText(subject)}:%`));
 }
 
 export async function deleteExpiredRateLimits(executor: Executor): Promise<void> {
