@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppLockSettings } from '@/features/appLock/components/AppLockSettings';
+import { DataSettings } from '@/features/data/components/DataSettings';
 import { StackHeader } from '@/shared/components/Header';
 import { LeafMark } from '@/shared/components/LeafMark';
 import { Screen } from '@/shared/components/Screen';
@@ -24,6 +25,7 @@ export function SettingsScreen(): ReactElement {
         <SectionLabel label="Sync" />
         <SyncStatusRow />
         <FailedChanges />
+        <DataSettings />
         <View style={styles.footer}>
           <LeafMark size={32} />
           <Text variant="caption" color="textSecondary">
