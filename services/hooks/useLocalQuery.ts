@@ -8,6 +8,7 @@ import type { ChangeTopic, Database } from '@/repositories/database';
 import type { PageRequest } from '@/repositories/items';
 import { useAccountSession } from '@/services/session/SessionContext';
 import type { QueryState } from '@/shared/components/QueryView';
+import { useIsTabHidden } from './useIsTabHidden';
 import { useNextPageRequest } from './useNextPageRequest';
 
 const PAGE_SIZE = 50;
@@ -15,7 +16,7 @@ const PAGE_SIZE = 50;
 interface LocalQueryOptions {
   /** Must hold every value that `load` reads. */
   queryKey: unknown[];
-  /** The query reloads after any write to one of these, whether local or pulled. */
+  /** The query reloads after any write to one of these, local or pulled. In a hidden tab it waits until the tab is shown. */
   topics: ChangeTopic[];
   /** Keeps the last result on screen while a changed `queryKey` loads. */
   keepsPreviousData?: boolean;
@@ -33,10 +34,12 @@ export function useLocalQuery<Data>({
   load,
 }: LocalQueryOptions & { load(database: Database): Promise<Data> }): UseQueryResult<Data> {
   const { database } = useAccountSession();
+  const isTabHidden = useIsTabHidden();
   return useQuery({
     queryKey,
     queryFn: () => load(database),
     meta: { topics },
+    enabled: !isTabHidden,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
 }
@@ -51,6 +54,7 @@ export function usePagedLocalQuery<Row>({
   load(database: Database, page: PageRequest): Promise<Row[]>;
 }): PagedQueryState<Row> {
   const { database } = useAccountSession();
+  const isTabHidden = useIsTabHidden();
   const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => load(database, { offset: pageParam, limit: PAGE_SIZE }),
@@ -59,6 +63,7 @@ export function usePagedLocalQuery<Row>({
       lastPage.length === PAGE_SIZE ? offset + PAGE_SIZE : undefined,
     select: ({ pages }) => pages.flat(),
     meta: { topics },
+    enabled: !isTabHidden,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
   const { data, isError, refetch } = query;

@@ -1,11 +1,35 @@
 import { applyChangedFields } from '@dayleaf/core';
+import { dequal } from 'dequal';
 import type { Transaction } from '@/repositories/database';
-import { deleteEntityRows, saveEntityRows } from '@/repositories/entities';
+import {
+  deleteEntityRows,
+  findEntities,
+  saveEntityRows,
+  saveEntityRowsSilently,
+} from '@/repositories/entities';
 import { replaceHiddenChanges } from '@/repositories/hiddenChanges';
 import { getUnappliedMutations } from '@/repositories/outbox';
 import type { Entity, EntityType } from '@/shared/api/entities';
 import type { EntityChange } from '@/shared/api/generated';
 import { groupBy } from '@/shared/utils/collections';
+
+/** Returns whether `entities` only echo this device's own edits, with the server's revision and clock. */
+async function isEcho(
+  transaction: Transaction,
+  entityType: EntityType,
+  entities: Entity[],
+): Promise<boolean> {
+  const storedEntities = await findEntities(
+    transaction,
+    entityType,
+    entities.map(({ id }) => id),
+  );
+  const storedById = new Map(storedEntities.map((entity) => [entity.id, entity]));
+  return entities.every((entity) => {
+    const { id, revision, createdAt, updatedAt } = entity;
+    return dequal(entity, { ...storedById.get(id), revision, createdAt, updatedAt });
+  });
+}
 
 async function applyChangesOfType(
   transaction: Transaction,
@@ -34,7 +58,9 @@ async function applyChangesOfType(
     entities.push(entity);
   }
 
-  await saveEntityRows(transaction, entityType, entities);
+  if (await isEcho(transaction, entityType, entities))
+    await saveEntityRowsSilently(transaction, entityType, entities);
+  else await saveEntityRows(transaction, entityType, entities);
   await deleteEntityRows(transaction, entityType, purgedIds);
   await replaceHiddenChanges(transaction, pulledIds, hiddenChanges);
 }

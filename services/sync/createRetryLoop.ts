@@ -16,6 +16,8 @@ export interface RetryLoop {
   runNow(): Promise<void>;
   /** Like `runNow`, for a caller that leaves a failure to the status and the retry. */
   requestRun(): void;
+  /** Resolves once the runs that have started or are waiting have ended. */
+  waitUntilIdle(): Promise<void>;
   stop(): void;
 }
 
@@ -64,6 +66,7 @@ export function createRetryLoop(task: () => Promise<void>): RetryLoop {
     statusStore,
     runNow,
     requestRun,
+    waitUntilIdle: () => enqueue(() => undefined),
     stop: () => {
       isStopped = true;
       clearTimeout(retryTimer);

@@ -38,6 +38,8 @@ export function startSync({ apiUrl, token, ...context }: SyncOptions): RunningSy
   }
 
   async function syncIfBehind(revision: number): Promise<void> {
+    // The event for this device's own push arrives during the run that is about to pull it.
+    await syncLoop.waitUntilIdle();
     if ((await getSyncState(database))?.cursor !== revision) syncLoop.requestRun();
   }
 
