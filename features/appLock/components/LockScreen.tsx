@@ -1,11 +1,11 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { AppState, BackHandler, Modal, Platform } from 'react-native';
-import { KeyboardController } from 'react-native-keyboard-controller';
 import { FullWindowOverlay } from 'react-native-screens';
 import { usePlatform } from '@/services/platform/PlatformAdapters';
 import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
 import { NoticeScreen } from '@/shared/components/NoticeScreen';
+import { dismissKeyboard } from '@/shared/utils/keyboard';
 import { unlockApp, useAppLockStore } from '../appLockStore';
 
 /** Draws above any native modal that is open, such as the photo viewer. */
@@ -30,7 +30,7 @@ function UnlockPrompt(): ReactElement {
 
   useEffect(() => {
     // The keyboard has its own window, and would keep typing into the editor underneath.
-    void KeyboardController.dismiss();
+    dismissKeyboard();
     if (AppState.currentState !== 'background') {
       void unlockApp(biometrics);
       return;
