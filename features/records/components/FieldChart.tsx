@@ -128,5 +128,5 @@ const styles = StyleSheet.create({
   },
   name: { flexShrink: 1 },
   average: { flex: 1 },
-  unit: { maxWidth: '30%' },
+  unit: { flexShrink: 0, maxWidth: '30%' },
 });
