@@ -24,7 +24,7 @@ export function DatePicker({
   const [month, setMonth] = useState(getMonthStart(selectedDate ?? today));
   const moveByMonths = (monthCount: number): void => setMonth(getMonthStart(month, monthCount));
   return (
-    <View>
+    <View style={styles.picker}>
       <View style={styles.header}>
         <IconButton
           icon="chevrons-left"
@@ -87,6 +87,8 @@ export function DatePickerSheet({
 }
 
 const styles = StyleSheet.create({
+  // The height of a six-week month, so that the arrows stay under the finger as months change.
+  picker: { minHeight: 360 },
   header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: Spacing.sm },
   title: { flex: 1 },
 });
