@@ -139,8 +139,9 @@ test('200-character titles, offline', async ({ openDevice }) => {
   const title = 'Everything to arrange before the long trip along the coast '
     .repeat(4)
     .slice(0, 200);
+  const columnName = 'Waiting for an answer from the landlord';
   const session = await createTestSession();
-  await pushKanbanBoard(session, [title], [title, 'Done']);
+  await pushKanbanBoard(session, [title], [columnName, 'Done']);
   for (const entityType of ['project', 'sheet'] as const) {
     const [{ id }] = await pullEntities(session, entityType);
     await pushEntities(session, entityType, [{ id, title }]);
@@ -153,7 +154,7 @@ test('200-character titles, offline', async ({ openDevice }) => {
   await captureScreen(page, 'projects/long-titles-offline', { includesOtherSizes: true });
 
   await tapButton(page, /1 open$/);
-  await expect(getCard(page, title, title)).toBeVisible();
+  await expect(getCard(page, columnName, title)).toBeVisible();
   await captureScreen(page, 'boards/long-titles-offline', { includesOtherSizes: true });
 
   const touch = await liftDrawerItem(page, 'Packing list');

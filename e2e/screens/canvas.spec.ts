@@ -69,8 +69,8 @@ test('long text, and a drag from the drawer', async ({ openDevice }) => {
   const { session, path } = await createCanvasSheet([
     { kind: 'section', w: 340, h: 130, content: { text } },
     { kind: 'mindNode', y: 150, content: { text } },
-    { title: text, y: 330, w: 150, h: 84 },
-    { kind: 'sticky', x: 160, y: 330, w: 180, h: 100, content: { text } },
+    { title: text, y: 430, w: 200, h: 84 },
+    { kind: 'sticky', x: 230, y: 150, w: 180, h: 100, content: { text } },
   ]);
   await pushEntities(session, 'item', [{ type: 'memo', title: 'Seed list' }]);
   const page = await openDevice(session, { path });

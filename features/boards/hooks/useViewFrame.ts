@@ -2,9 +2,10 @@ import type { Frame } from '@dayleaf/core/board';
 import { useState, type RefObject } from 'react';
 import { useWindowDimensions, type View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /** About the height of a project's header and tabs, so that the first render need not wait for layout. */
-const ESTIMATED_TOP = 150;
+const ESTIMATED_HEADER_HEIGHT = 116;
 
 interface ViewFrame {
   /** In window coordinates. */
@@ -16,12 +17,14 @@ interface ViewFrame {
 
 export function useViewFrame(viewRef: RefObject<View | null>): ViewFrame {
   const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const estimatedTop = insets.top + ESTIMATED_HEADER_HEIGHT;
   const [viewFrame, setViewFrame] = useState({
     x: 0,
-    y: ESTIMATED_TOP,
+    y: estimatedTop,
     w: width,
-    h: height - ESTIMATED_TOP,
+    h: height - estimatedTop - insets.bottom,
   });
 
   function measureView(): void {
