@@ -68,7 +68,12 @@ export const RootStack = createNativeStackNavigator({
         DisplayName: { screen: DisplayNameScreen, if: useNeedsDisplayName },
         Accounts: { screen: AccountsScreen, if: useHasSavedAccounts },
         SignIn: SignInScreen,
-        PublicBoard: { screen: PublicBoardScreen, linking: 'p/:slug' },
+        PublicBoard: {
+          screen: PublicBoardScreen,
+          linking: 'p/:slug',
+          // A full-screen swipe back would compete with panning the board.
+          options: { fullScreenGestureEnabled: false },
+        },
       },
     },
   },

@@ -26,7 +26,7 @@ test('the share menu and a transfer offer', async ({ openDevice }) => {
   const session = await createTestSession({ hasDemoContent: true });
   const path = `/projects/${await getProjectId(session, PROJECT_TITLE)}`;
   const page = await openDevice(session, { path });
-  await page.getByText('Renew passport').waitFor();
+  await page.getByRole('button', { name: 'Renew passport' }).waitFor();
   await tapButton(page, 'Share project');
   await captureScreen(page, 'sharing/menu-private');
   await tapButton(page, 'Make public');
