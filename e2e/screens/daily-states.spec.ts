@@ -94,6 +94,7 @@ test('200-character titles, offline', async ({ openDevice }) => {
 
 test('quick capture when the write fails', async ({ openDevice, consoleErrors }) => {
   const page = await openDevice(await createTestSession());
+  await page.getByText('Nothing yet').waitFor();
   await typeQuickCapture(page, 'Buy stamps tomorrow');
   await injectStorageFault(page, 'fail', /into "?outbox/);
 

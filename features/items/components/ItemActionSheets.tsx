@@ -21,9 +21,14 @@ interface ItemActionSheetsProps {
 }
 
 /** A listed item's menu, and the sheets that its actions open. */
-export function ItemActionSheets({ item, actions, sheets }: ItemActionSheetsProps): ReactElement {
+export function ItemActionSheets({
+  item,
+  actions,
+  sheets,
+}: ItemActionSheetsProps): ReactElement | null {
   const runCommand = useCommand();
   const { today, timeZone } = useToday();
+  if (!sheets.hasOpened) return null;
 
   function changeDue({ date, time }: DueSelection): void {
     void runCommand(

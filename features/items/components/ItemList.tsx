@@ -11,6 +11,9 @@ import { useToday } from '@/shared/hooks/useToday';
 import { getGroupLabel } from '../utils/groupLabels';
 import { ItemRow } from './ItemRow';
 
+/** A row is costly to mount, so the list renders less beyond its edges than FlashList's 250 points. */
+const DRAW_DISTANCE = 120;
+
 interface ItemListProps extends Pick<
   ScrollViewProps,
   'onScroll' | 'contentContainerStyle' | 'keyboardDismissMode'
@@ -56,6 +59,7 @@ export function ItemList({
       data={query.data}
       keyExtractor={({ item }) => item.id}
       renderItem={renderEntry}
+      drawDistance={DRAW_DISTANCE}
       onEndReached={query.loadNextPage}
       onEndReachedThreshold={1.5}
       maintainVisibleContentPosition={{ disabled: true }}

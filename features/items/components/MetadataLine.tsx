@@ -5,7 +5,8 @@ import { Text } from '@/shared/components/Text';
 import { Spacing } from '@/shared/constants/layout';
 import type { MetadataSegment } from '../utils/itemMetadata';
 
-export function MetadataLine({ segments }: { segments: MetadataSegment[] }): ReactElement {
+export function MetadataLine({ segments }: { segments: MetadataSegment[] }): ReactElement | null {
+  if (segments.length === 0) return null;
   return (
     <View style={styles.line}>
       {segments.map(({ text, color = 'textSecondary', icon, iconColor = color }, index) => (

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { RecordSheet } from '@/features/records/components/RecordSheet';
@@ -47,7 +47,8 @@ export function SearchResults({ filters, onChangeFilters }: SearchResultsProps):
   const recordSheet = useTargetSheet<RecordTarget>();
   const openSearchResult = useOpenSearchResult(recordSheet.open);
   const { addRecentQuery } = useRecentSearches();
-  const terms = listSearchTerms(filters.query);
+  const shownQuery = search.data?.query ?? '';
+  const terms = listSearchTerms(shownQuery);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -55,8 +56,14 @@ export function SearchResults({ filters, onChangeFilters }: SearchResultsProps):
 
   function handleResultPress(result: SearchResult): void {
     Keyboard.dismiss();
-    addRecentQuery(filters.query);
+    addRecentQuery(shownQuery);
     openSearchResult(result);
+  }
+
+  function renderResult({ item: result }: ListRenderItemInfo<SearchResult>): ReactElement {
+    return (
+      <SearchResultRow result={result} terms={terms} onPress={() => handleResultPress(result)} />
+    );
   }
 
   return (
@@ -72,13 +79,7 @@ export function SearchResults({ filters, onChangeFilters }: SearchResultsProps):
             ref={listRef}
             data={results}
             keyExtractor={(result) => result.entityId}
-            renderItem={({ item: result }) => (
-              <SearchResultRow
-                result={result}
-                terms={terms}
-                onPress={() => handleResultPress(result)}
-              />
-            )}
+            renderItem={renderResult}
             onEndReached={search.loadNextPage}
             maintainVisibleContentPosition={{ disabled: true }}
             keyboardShouldPersistTaps="handled"

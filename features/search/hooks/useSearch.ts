@@ -9,15 +9,22 @@ import { useNextPageRequest } from '@/services/hooks/useNextPageRequest';
 import { useAccountSession } from '@/services/session/SessionContext';
 import type { QueryState } from '@/shared/components/QueryView';
 
+interface QueriedPage extends SearchPage {
+  /** The text that the results are for. It lags behind the typed text while they load. */
+  query: string;
+}
+
 /** Returns the pages loaded so far as one page. Unlike `usePagedLocalQuery`, it keeps their counts. */
 export function useSearch(
   filters: SearchFilters,
-): QueryState<SearchPage> & { loadNextPage(): void } {
+): QueryState<QueriedPage> & { loadNextPage(): void } {
   const { database } = useAccountSession();
   const query = useInfiniteQuery({
     queryKey: ['search', filters],
-    queryFn: ({ pageParam }) =>
-      searchItems(database, filters, { offset: pageParam, limit: SEARCH_PAGE_SIZE }),
+    queryFn: async ({ pageParam }) => ({
+      ...(await searchItems(database, filters, { offset: pageParam, limit: SEARCH_PAGE_SIZE })),
+      query: filters.query,
+    }),
     initialPageParam: 0,
     getNextPageParam: ({ totalCount }, _pages, offset) =>
       offset + SEARCH_PAGE_SIZE < totalCount ? offset + SEARCH_PAGE_SIZE : undefined,
