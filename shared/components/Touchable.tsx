@@ -1,6 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import {
+  Animated,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { PRESS_SPRING, PRESSED_SCALE } from '@/shared/constants/motion';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
@@ -15,26 +21,39 @@ export interface TouchableProps extends Omit<
   children?: ReactNode;
 }
 
-/** The base of every control: a button that shrinks and dims while it is pressed. */
+/**
+ * The base of every control: a button that shrinks and dims while it is pressed. It replaces any
+ * `transform` in `style`. Unlike Reanimated, `Animated` does no native work before the first press.
+ */
 export function Touchable({
   style,
   role = 'button',
   disabled,
   ...props
 }: TouchableProps): ReactElement {
-  const pressProgress = useSharedValue(0);
-  const pressedStyle = useAnimatedStyle(() => ({
-    opacity: disabled ? DISABLED_OPACITY : 1 - (1 - PRESSED_OPACITY) * pressProgress.get(),
-    transform: [{ scale: 1 - (1 - PRESSED_SCALE) * pressProgress.get() }],
-  }));
+  const isMotionReduced = useReducedMotion();
+  const [scale] = useState(() => new Animated.Value(1));
+  const [isPressed, setIsPressed] = useState(false);
+
+  function updatePressState(isNowPressed: boolean): void {
+    setIsPressed(isNowPressed);
+    if (isMotionReduced) return;
+    const toValue = isNowPressed ? PRESSED_SCALE : 1;
+    Animated.spring(scale, { ...PRESS_SPRING, toValue, useNativeDriver: true }).start();
+  }
 
   return (
     <AnimatedPressable
       role={role}
       disabled={disabled}
-      onPressIn={() => pressProgress.set(withSpring(1, PRESS_SPRING))}
-      onPressOut={() => pressProgress.set(withSpring(0, PRESS_SPRING))}
-      style={[style, pressedStyle]}
+      onPressIn={() => updatePressState(true)}
+      onPressOut={() => updatePressState(false)}
+      style={[
+        style,
+        { transform: [{ scale }] },
+        isPressed && { opacity: PRESSED_OPACITY },
+        disabled && { opacity: DISABLED_OPACITY },
+      ]}
       {...props}
     />
   );
