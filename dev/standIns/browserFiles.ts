@@ -36,11 +36,12 @@ export const browserFiles: FileAccess = {
       contentType: file.type,
       byteCount: file.size,
       readBytes: async () => new Uint8Array(await file.arrayBuffer()),
-      readText: () => file.text(),
     }));
   },
   shareFile: async ({ fileName, contentType, bytes }) => {
     const href = URL.createObjectURL(new Blob([new Uint8Array(bytes)], { type: contentType }));
     Object.assign(document.createElement('a'), { href, download: fileName }).click();
   },
+  // A browser keeps no copy of a picked or downloaded file.
+  deleteTemporaryFiles: async () => undefined,
 };

@@ -27,6 +27,7 @@ export function createMemoryFiles(): MemoryFiles {
     },
     pickFiles: async () => filesToPick.splice(0),
     shareFile: async (file) => void sharedFiles.push(file),
+    deleteTemporaryFiles: async () => void sharedFiles.splice(0),
   };
 }
 

@@ -18,7 +18,6 @@ export function createPickedFile(fileName: string, content: Uint8Array | string)
     contentType: 'application/octet-stream',
     byteCount: bytes.length,
     readBytes: async () => bytes,
-    readText: async () => new TextDecoder().decode(bytes),
   };
 }
 

@@ -4,7 +4,6 @@ export interface PickedFile {
   /** Known before the file is read, so that an oversized one is refused at once. */
   byteCount: number;
   readBytes(): Promise<Uint8Array>;
-  readText(): Promise<string>;
 }
 
 export interface SharedFile {
@@ -25,4 +24,6 @@ export interface FileAccess {
   pickFiles(options: { contentTypes: string[]; allowsMultiple?: boolean }): Promise<PickedFile[]>;
   /** Opens the system's share sheet, and resolves when it closes. */
   shareFile(file: SharedFile): Promise<void>;
+  /** Deletes the copies that sharing and picking files or photos have left in the cache. */
+  deleteTemporaryFiles(): Promise<void>;
 }

@@ -27,8 +27,10 @@ export function createAccountDatabases(driver: SqliteDriver): AccountDatabases {
 
   async function deleteDatabase(accountId: string): Promise<void> {
     await (await getDatabase(accountId)).close();
-    await driver.deleteDatabase(getDatabaseFileName(accountId));
-    databasesByAccountId.delete(accountId);
+    // A later sign-in must not get the closed connection, even if the file could not be deleted.
+    await driver
+      .deleteDatabase(getDatabaseFileName(accountId))
+      .finally(() => databasesByAccountId.delete(accountId));
   }
 
   return { getDatabase, deleteDatabase };

@@ -57,12 +57,17 @@ export function createSessionManager(platform: PlatformAdapters): SessionManager
   async function commitState(changes: Partial<SessionState>): Promise<void> {
     const previousState = store.getState();
     const { savedAccounts, activeSession } = { ...previousState, ...changes };
+    const isSessionChanged = activeSession !== previousState.activeSession;
     await storeSavedAccounts(platform.secureStorage, {
       savedAccounts,
       activeAccountId: activeSession?.accountId ?? null,
+    }).catch((error: unknown) => {
+      // A session that never becomes active would otherwise keep syncing.
+      if (isSessionChanged) activeSession?.stopSession();
+      throw error;
     });
     store.setState(changes);
-    if (activeSession !== previousState.activeSession) previousState.activeSession?.stopSession();
+    if (isSessionChanged) previousState.activeSession?.stopSession();
   }
 
   async function startSession(
@@ -137,6 +142,7 @@ export function createSessionManager(platform: PlatformAdapters): SessionManager
     await deleteSavedAccount(platform.secureStorage, accountId);
     await databases.deleteDatabase(accountId);
     await platform.files.deleteDirectory(getAttachmentDirectory(accountId));
+    await platform.files.deleteTemporaryFiles();
   }
 
   return {

@@ -9,7 +9,9 @@ const TODO = { type: 'todo', title: 'Call landlord' };
 
 it('resumes the active account after a restart', async () => {
   const device = createTestDevice();
-  const { accountId } = await device.signIn();
+  const { accountId, stopSession, syncLoop } = await device.signIn();
+  stopSession();
+  await syncLoop.waitUntilIdle();
   const { sessionManager, fakeApi } = createTestDevice(device.platform);
   fakeApi.switches.isFailing = true;
 
@@ -90,6 +92,30 @@ it("removes an account's token, rows and files on sign-out", async () => {
     [],
   );
   expect(files.bytesByPath.size).toBe(0);
+});
+
+it('removes cached exports on sign-out', async () => {
+  const { signIn, files, sessionManager } = createTestDevice();
+  const { accountId } = await signIn();
+  await files.shareFile({
+    fileName: 'Backup.zip',
+    contentType: 'application/zip',
+    bytes: new Uint8Array(1),
+  });
+
+  await sessionManager.signOut(accountId);
+
+  expect(files.sharedFiles).toEqual([]);
+});
+
+it('opens a new connection after a sign-out that could not delete the database', async () => {
+  const { signIn, platform, sessionManager } = createTestDevice();
+  const { accountId, database } = await signIn();
+  jest.spyOn(platform.sqlite, 'deleteDatabase').mockRejectedValueOnce(new Error('I/O error'));
+
+  await Promise.allSettled([sessionManager.signOut(accountId)]);
+
+  expect(await sessionManager.getDatabase(accountId)).not.toBe(database);
 });
 
 it('revokes the session on sign-out', async () => {
