@@ -1,6 +1,7 @@
 import { MAX_ATTACHMENT_BYTES, MAX_BACKUP_PART_BYTES } from '@dayleaf/core';
 import JSZip from 'jszip';
 import type { PickedFile } from '@/services/platform/files';
+import type { ReportProgress } from '@/shared/utils/progress';
 import { UserFacingError } from '@/shared/utils/UserFacingError';
 import {
   BACKUP_VERSION,
@@ -56,10 +57,16 @@ function countEntryBytes(entry: JSZip.JSZipObject, maxByteCount: number): Promis
 }
 
 /** Returns the unpacked size of each entry, or throws when together they exceed a part's limit. */
-async function measureEntries(file: PickedFile, archive: JSZip): Promise<Map<string, number>> {
+async function measureEntries(
+  file: PickedFile,
+  archive: JSZip,
+  reportProgress: ReportProgress,
+): Promise<Map<string, number>> {
   const byteCountsByPath = new Map<string, number>();
   let remainingBytes = MAX_BACKUP_PART_BYTES;
-  for (const entry of Object.values(archive.files)) {
+  const entries = Object.values(archive.files);
+  for (const [index, entry] of entries.entries()) {
+    await reportProgress(index / entries.length);
     const byteCount = await countEntryBytes(entry, remainingBytes);
     remainingBytes -= byteCount;
     if (remainingBytes < 0) throw createArchiveError(file, 'oversized');
@@ -79,6 +86,7 @@ async function readManifest(file: PickedFile, archive: JSZip): Promise<Manifest>
 /** Opens a backup part after checking its size, version and checksums. */
 export async function openVerifiedArchive(
   file: PickedFile,
+  reportProgress: ReportProgress,
 ): Promise<{ archive: JSZip; manifest: Manifest }> {
   if (file.byteCount > MAX_BACKUP_PART_BYTES) throw createArchiveError(file, 'oversized');
   const bytes = await file.readBytes();
@@ -87,7 +95,7 @@ export async function openVerifiedArchive(
   const archive = await JSZip.loadAsync(bytes);
   if (!archive.file(MANIFEST_PATH)) throw createArchiveError(file, 'foreign');
 
-  const byteCountsByPath = await measureEntries(file, archive);
+  const byteCountsByPath = await measureEntries(file, archive, reportProgress);
   // JSZip verifies checksums only while loading, which is safe now that the sizes are known.
   await JSZip.loadAsync(bytes, { checkCRC32: true });
   const manifest = await readManifest(file, archive);

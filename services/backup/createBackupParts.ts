@@ -2,9 +2,10 @@ import { createId, MAX_BACKUP_PART_BYTES, type CalendarDate } from '@dayleaf/cor
 import JSZip from 'jszip';
 import type { AttachmentContext } from '@/services/attachments/attachmentStore';
 import type { SharedFile } from '@/services/platform/files';
-import type { ReportProgress } from '@/shared/utils/progress';
+import { createStepReporter, type ReportProgress } from '@/shared/utils/progress';
 import { createBackupEntries, type AttachmentPaths, type BackupEntry } from './backupEntries';
 import { BACKUP_FORMAT, BACKUP_VERSION, MANIFEST_PATH, type Manifest } from './manifest';
+import { packArchive } from './packArchive';
 
 /**
  * Covers an entry's two ZIP headers and its line in the manifest. It also keeps a part below the
@@ -32,7 +33,7 @@ type PartHeader = Omit<Manifest, 'format' | 'version' | 'dataFiles' | 'attachmen
 async function createPart(
   entries: BackupEntry[],
   header: PartHeader,
-  today: CalendarDate,
+  { today, reportProgress }: BackupOptions,
 ): Promise<BackupPart> {
   const manifest: Manifest = {
     format: BACKUP_FORMAT,
@@ -55,7 +56,7 @@ async function createPart(
   const file = {
     fileName: `Dayleaf backup ${today}${suffix}.zip`,
     contentType: 'application/zip',
-    bytes: await archive.generateAsync({ type: 'uint8array' }),
+    bytes: await packArchive(archive, createStepReporter(reportProgress, 1, 2)),
   };
   return { file, partNumber, isLastPart, missingAttachmentCount };
 }
@@ -66,8 +67,10 @@ async function createPart(
  */
 export async function* createBackupParts(
   context: AttachmentContext,
-  { today, maxPartBytes = MAX_BACKUP_PART_BYTES, reportProgress }: BackupOptions,
+  options: BackupOptions,
 ): AsyncGenerator<BackupPart, void> {
+  const { maxPartBytes = MAX_BACKUP_PART_BYTES } = options;
+  const reportProgress = createStepReporter(options.reportProgress, 0, 2);
   const header: PartHeader = {
     backupId: createId(),
     createdAt: new Date().toISOString(),
@@ -82,7 +85,7 @@ export async function* createBackupParts(
   for await (const entry of createBackupEntries(context, attachmentPaths, reportProgress)) {
     const byteCount = entry.bytes.length + ENTRY_OVERHEAD_BYTES;
     if (entries.length > 0 && partByteCount + byteCount > maxPartBytes) {
-      yield createPart(entries.splice(0), header, today);
+      yield createPart(entries.splice(0), header, options);
       header.partNumber += 1;
       partByteCount = 0;
     }
@@ -96,6 +99,6 @@ export async function* createBackupParts(
   yield createPart(
     entries.splice(0),
     { ...header, isLastPart: true, missingAttachmentCount },
-    today,
+    options,
   );
 }

@@ -1,6 +1,6 @@
 import type { PickedFile } from '@/services/platform/files';
 import type { EntityType } from '@/shared/api/entities';
-import type { ReportProgress } from '@/shared/utils/progress';
+import { createStepReporter, type ReportProgress } from '@/shared/utils/progress';
 import { UserFacingError } from '@/shared/utils/UserFacingError';
 import { createArchiveError, getEntry, openVerifiedArchive } from './backupArchive';
 import { parseBackupRows } from './backupRows';
@@ -13,11 +13,19 @@ export interface InspectedPart {
   invalidRowCount: number;
 }
 
-async function inspectPart(file: PickedFile): Promise<InspectedPart> {
+async function inspectPart(
+  file: PickedFile,
+  reportProgress: ReportProgress,
+): Promise<InspectedPart> {
   try {
-    const { archive, manifest } = await openVerifiedArchive(file);
+    const { archive, manifest } = await openVerifiedArchive(
+      file,
+      createStepReporter(reportProgress, 0, 2),
+    );
+    const reportRowProgress = createStepReporter(reportProgress, 1, 2);
     const part: InspectedPart = { file, manifest, rowCounts: {}, invalidRowCount: 0 };
-    for (const { path, entityType } of manifest.dataFiles) {
+    for (const [index, { path, entityType }] of manifest.dataFiles.entries()) {
+      await reportRowProgress(index / manifest.dataFiles.length);
       const { rows, invalidCount } = parseBackupRows(
         entityType,
         await getEntry(archive, path).async('string'),
@@ -40,7 +48,7 @@ export async function inspectBackup(
   const backupIds = new Set<string>();
   for (const [index, file] of files.entries()) {
     await reportProgress?.(index / files.length);
-    const part = await inspectPart(file);
+    const part = await inspectPart(file, createStepReporter(reportProgress, index, files.length));
     if (backupIds.add(part.manifest.backupId).size > 1)
       throw new UserFacingError(
         'These files belong to different backups. Restore one backup at a time.',
