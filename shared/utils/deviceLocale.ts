@@ -13,9 +13,15 @@ export function getDeviceLocale(): string {
   return locale.languageTag;
 }
 
+let registeredTimeZone: string | null = null;
+
 /** Read afresh, because travel changes it with the app open. Components take it from `useToday`. */
 export function getDeviceTimeZone(): string {
-  return getCalendars()[0].timeZone ?? 'UTC';
+  const timeZone = getCalendars()[0].timeZone ?? 'UTC';
+  // Hermes on iOS can reject an alias such as Asia/Kolkata until a formatter has defaulted to it.
+  if (timeZone !== registeredTimeZone) Intl.DateTimeFormat().resolvedOptions();
+  registeredTimeZone = timeZone;
+  return timeZone;
 }
 
 /** Returns 0 for Sunday through 6 for Saturday. */

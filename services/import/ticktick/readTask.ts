@@ -62,8 +62,11 @@ const STATUSES: Record<number, SourceItem['status']> = {
   1: 'done',
   2: 'done',
 };
-/** UTC+13. At midnight in any zone from Hawaii to New Zealand, it has the same date as that zone. */
-const EASTERNMOST_TIME_ZONE = 'Etc/GMT-13';
+/**
+ * UTC+13. At midnight in any zone from Hawaii to New Zealand, it has the same date as that zone.
+ * It names a place because iOS does not list the Etc zones.
+ */
+const EASTERNMOST_TIME_ZONE = 'Pacific/Tongatapu';
 const CHECKLIST_ENTRY = /([▫▪])\ufe0f?([^▫▪\n]*)/g;
 
 function readContent(row: TickTickRow): DocumentNode[] {
