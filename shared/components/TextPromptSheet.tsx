@@ -1,11 +1,11 @@
 import { MAX_TITLE_LENGTH } from '@dayleaf/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import { z } from 'zod';
 import { BottomSheet, SheetBody, type SheetVisibility } from './BottomSheet';
 import { Button } from './Button';
-import { TextField } from './TextField';
+import { FormTextField } from './FormTextField';
 
 interface TextPromptProps {
   label: string;
@@ -37,30 +37,24 @@ function TextPromptForm({
     resolver: zodResolver(schema),
     defaultValues: { text: initialValue },
   });
-  const { field, fieldState, formState } = useController({ control, name: 'text' });
+  const { isSubmitting } = useFormState({ control });
   const submitForm = handleSubmit(async ({ text }) => {
     if (await onSubmit(text)) onClose();
   });
 
   return (
     <SheetBody>
-      <TextField
+      <FormTextField
         label={label}
         placeholder={placeholder}
-        value={field.value}
-        error={fieldState.error?.message}
+        control={control}
+        name="text"
         autoFocus
         selectTextOnFocus
         enterKeyHint="done"
-        onChangeText={field.onChange}
-        onSubmitEditing={() => submitForm()}
+        onSubmitEditing={isSubmitting ? undefined : () => submitForm()}
       />
-      <Button
-        label={submitLabel}
-        size="large"
-        isLoading={formState.isSubmitting}
-        onPress={submitForm}
-      />
+      <Button label={submitLabel} size="large" isLoading={isSubmitting} onPress={submitForm} />
     </SheetBody>
   );
 }

@@ -1,9 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import { z } from 'zod';
 import { Button } from '@/shared/components/Button';
-import { TextField, type TextInputProps } from '@/shared/components/TextField';
+import { FormTextField } from '@/shared/components/FormTextField';
+import type { TextInputProps } from '@/shared/components/TextField';
 
 interface SingleFieldFormProps extends TextInputProps {
   schema: z.ZodType<string, string>;
@@ -25,27 +26,21 @@ export function SingleFieldForm({
     resolver: zodResolver(z.object({ value: schema })),
     defaultValues: { value: defaultValue },
   });
-  const { field, fieldState, formState } = useController({ control, name: 'value' });
+  const { isSubmitting } = useFormState({ control });
   const submitForm = handleSubmit(({ value }) =>
     onSubmit(value).catch((error: unknown) => setError('value', { message: describeError(error) })),
   );
 
   return (
     <>
-      <TextField
+      <FormTextField
         {...inputProps}
-        value={field.value}
-        error={fieldState.error?.message}
+        control={control}
+        name="value"
         enterKeyHint="go"
-        onChangeText={field.onChange}
-        onSubmitEditing={() => submitForm()}
+        onSubmitEditing={isSubmitting ? undefined : () => submitForm()}
       />
-      <Button
-        label={submitLabel}
-        size="large"
-        isLoading={formState.isSubmitting}
-        onPress={submitForm}
-      />
+      <Button label={submitLabel} size="large" isLoading={isSubmitting} onPress={submitForm} />
     </>
   );
 }

@@ -6,9 +6,11 @@ import { Button } from '@/shared/components/Button';
 import { showErrorToast } from '@/shared/utils/toast';
 import { AccountCard } from '../components/AccountCard';
 import { WelcomeLayout } from '../components/WelcomeLayout';
+import { useBackAction } from '../hooks/useBackAction';
 
 export function AccountsScreen(): ReactElement {
   const navigation = useNavigation();
+  const goBack = useBackAction();
   const sessionManager = useSessionManager();
   const { savedAccounts, activeSession } = useSessionState();
 
@@ -25,7 +27,7 @@ export function AccountsScreen(): ReactElement {
     <WelcomeLayout
       title="Accounts"
       message="Each account keeps its own notebook on this phone."
-      onBack={navigation.canGoBack() ? navigation.goBack : undefined}
+      onBack={goBack}
     >
       {savedAccounts.map((savedAccount) => (
         <AccountCard

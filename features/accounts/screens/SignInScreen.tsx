@@ -1,6 +1,5 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { z } from 'zod';
 import { createApiClient } from '@/services/api/createApiClient';
 import { usePlatform } from '@/services/platform/PlatformAdapters';
 import { requestSignInCode } from '@/shared/api/generated';
@@ -8,14 +7,14 @@ import { useBackButton } from '@/shared/hooks/useBackButton';
 import { CodeStep } from '../components/CodeStep';
 import { SingleFieldForm } from '../components/SingleFieldForm';
 import { WelcomeLayout } from '../components/WelcomeLayout';
-import { describeCodeRequestError, INVALID_EMAIL_MESSAGE } from '../utils/signInErrors';
-
-const emailSchema = z.string().trim().toLowerCase().pipe(z.email(INVALID_EMAIL_MESSAGE));
+import { useBackAction } from '../hooks/useBackAction';
+import { emailSchema } from '../utils/emailSchema';
+import { describeCodeRequestError } from '../utils/signInErrors';
 
 export function SignInScreen({
   route,
 }: StaticScreenProps<{ email: string } | undefined>): ReactElement {
-  const navigation = useNavigation();
+  const goBack = useBackAction();
   const client = createApiClient({ apiUrl: usePlatform().apiUrl });
   const [email, setEmail] = useState(route.params?.email ?? '');
   const [isCodeSent, setIsCodeSent] = useState(false);
@@ -33,7 +32,7 @@ export function SignInScreen({
     <WelcomeLayout
       title="Your days, in one notebook"
       message="Sign in or start a new notebook with your email. We'll send you a code, so there's no password to remember."
-      onBack={navigation.canGoBack() ? navigation.goBack : undefined}
+      onBack={goBack}
     >
       <SingleFieldForm
         label="Email"

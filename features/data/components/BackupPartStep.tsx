@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/shared/components/Button';
 import { ListRow } from '@/shared/components/ListRow';
 import type { ReadyPart } from '../hooks/useBackup';
-import { formatFileSize } from '../utils/wording';
+import { formatFileSize } from '@/shared/utils/formatNumber';
 import { StepBanner, StepLayout } from './StepLayout';
 
 interface BackupPartStepProps {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ListRow, type ListRowProps } from '@/shared/components/ListRow';
-import { formatNumber } from '../utils/wording';
+import { formatNumber } from '@/shared/utils/formatNumber';
 
 export interface CountRow extends Pick<ListRowProps, 'icon' | 'title' | 'subtitle'> {
   count: number;

@@ -11,8 +11,9 @@ import { Text } from '@/shared/components/Text';
 import { ITEM_TYPE_APPEARANCE } from '@/shared/constants/itemAppearance';
 import { GUTTER, Spacing } from '@/shared/constants/layout';
 import { groupBy } from '@/shared/utils/collections';
+import { formatNumber } from '@/shared/utils/formatNumber';
 import type { ImportPreview } from '../hooks/useImport';
-import { formatNumber, IMPORT_SOURCES, listExamples } from '../utils/wording';
+import { IMPORT_SOURCES, listExamples } from '../utils/wording';
 import { StepActions, StepBanner } from './StepLayout';
 
 const MAX_LISTED_PROJECT_COUNT = 30;

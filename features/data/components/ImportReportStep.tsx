@@ -13,7 +13,7 @@ import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { GUTTER, MIN_TOUCH_TARGET, Spacing } from '@/shared/constants/layout';
 import { groupBy } from '@/shared/utils/collections';
-import { formatNumber } from '../utils/wording';
+import { formatNumber } from '@/shared/utils/formatNumber';
 import { StepActions } from './StepLayout';
 
 interface WarningGroup {

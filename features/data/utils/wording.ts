@@ -1,9 +1,8 @@
 import { truncateText } from '@dayleaf/core';
 import type { ImportFormat } from '@/services/import/types';
 import type { IconName } from '@/shared/components/Icon';
-import { getDeviceLocale } from '@/shared/utils/deviceLocale';
+import { formatNumber } from '@/shared/utils/formatNumber';
 
-const BYTES_PER_KILOBYTE = 1024;
 const MAX_EXAMPLE_LENGTH = 32;
 
 export const PICKER_MESSAGES = { failureMessage: "Couldn't open your files. Try again." };
@@ -33,17 +32,6 @@ export const IMPORT_SOURCES: Record<
     instructions: 'Export an .ics file from Google, Apple or Outlook.',
   },
 };
-
-export function formatNumber(value: number): string {
-  return value.toLocaleString(getDeviceLocale(), { maximumFractionDigits: 1 });
-}
-
-export function formatFileSize(byteCount: number): string {
-  const kilobyteCount = Math.ceil(byteCount / BYTES_PER_KILOBYTE);
-  return kilobyteCount < BYTES_PER_KILOBYTE
-    ? `${formatNumber(kilobyteCount)} KB`
-    : `${formatNumber(kilobyteCount / BYTES_PER_KILOBYTE)} MB`;
-}
 
 /** Returns "Ideas · Booked · 3 more". */
 export function listExamples(names: string[], maxCount: number): string {

@@ -7,6 +7,7 @@ import type { Option } from '@/shared/components/OptionSheet';
 import { SectionLabel } from '@/shared/components/SectionLabel';
 import { getDeviceWeekStart } from '@/shared/utils/deviceLocale';
 import { formatWeekday } from '@/shared/utils/formatDate';
+import { showErrorToast } from '@/shared/utils/toast';
 import { OptionRow } from './OptionRow';
 
 const APPEARANCE_OPTIONS: Option<Appearance>[] = [
@@ -42,7 +43,11 @@ export function GeneralSettings(): ReactElement {
         title="Appearance"
         options={APPEARANCE_OPTIONS}
         selectedValue={appearance}
-        onSelect={(value) => saveAppearance(platform, value)}
+        onSelect={(value) =>
+          saveAppearance(platform, value).catch(() =>
+            showErrorToast("Couldn't save that setting. Try again."),
+          )
+        }
       />
       <OptionRow
         icon="calendar"
