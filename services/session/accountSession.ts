@@ -6,6 +6,7 @@ import type { FileAccess } from '@/services/platform/files';
 import type { PlatformAdapters } from '@/services/platform/PlatformAdapters';
 import { startSync, type RunningSync } from '@/services/sync/startSync';
 import { getAccount, type Account } from '@/shared/api/generated';
+import { shareUnchangedRows } from './shareUnchangedRows';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -36,7 +37,12 @@ export function createQueryClient(): QueryClient {
   // Queries read SQLite, so they never wait for a network and go stale only when a write says so.
   return new QueryClient({
     defaultOptions: {
-      queries: { networkMode: 'always', staleTime: Infinity, retry: false },
+      queries: {
+        networkMode: 'always',
+        staleTime: Infinity,
+        retry: false,
+        structuralSharing: shareUnchangedRows,
+      },
       mutations: { networkMode: 'always' },
     },
   });
