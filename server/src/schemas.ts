@@ -31,7 +31,7 @@ export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH)
 export const idParamsSchema = z.object({ id: idSchema });
 export const noContentSchema = z.null().describe('No content');
 
-export const errorSchema = z
+const errorSchema = z
   .object({ statusCode: z.int(), error: z.string(), message: z.string() })
   .meta({ id: 'ErrorResponse' });
 

@@ -106,7 +106,7 @@ export function isAmbiguousDate(text: string): boolean {
   );
 }
 
-export function keepUnreadableDate(item: SourceItem, label: string, text: string): void {
+function keepUnreadableDate(item: SourceItem, label: string, text: string): void {
   addDetail(item, label, text, isAmbiguousDate(text) ? 'ambiguousDate' : 'unreadableDate');
 }
 

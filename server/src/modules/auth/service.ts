@@ -16,7 +16,7 @@ import type { Session } from './schemas';
 
 const TOKEN_BYTE_COUNT = 32;
 
-export const CODES_PER_EMAIL_LIMIT = { name: 'codes per email', maxCount: 10 };
+const CODES_PER_EMAIL_LIMIT = { name: 'codes per email', maxCount: 10 };
 
 function enforceIpLimit(
   { database, config }: AppContext,

@@ -95,4 +95,3 @@ export type CompanionCard = z.infer<typeof companionCardSchema>;
 export type ItemChange = z.infer<typeof itemChangeSchema>;
 export type ItemDraft = z.infer<typeof itemDraftSchema>;
 export type ItemSummary = z.infer<typeof itemSummarySchema>;
-export type ProposedChange = z.infer<typeof proposedChangeSchema>;

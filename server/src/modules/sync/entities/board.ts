@@ -8,7 +8,7 @@ export const folderSchema = syncedEntitySchema
   .extend({ name: titleSchema, parentId: idSchema.nullable(), archivedAt })
   .meta({ id: 'Folder' });
 
-export const projectColorSchema = z
+const projectColorSchema = z
   .enum(['clay', 'pine', 'indigo', 'plum', 'ochre', 'teal', 'rose', 'slate'])
   .meta({ id: 'ProjectColor' });
 
@@ -25,7 +25,7 @@ export const projectSchema = syncedEntitySchema
   })
   .meta({ id: 'Project' });
 
-export const sheetColumnSchema = z
+const sheetColumnSchema = z
   .object({ id: keySchema, name: titleSchema, order: z.number() })
   .meta({ id: 'SheetColumn' });
 

@@ -17,7 +17,7 @@ export const itemStatusSchema = z
   .meta({ id: 'ItemStatus' });
 export const prioritySchema = z.enum(['none', 'low', 'medium', 'high']).meta({ id: 'Priority' });
 
-export const routineRuleSchema = z
+const routineRuleSchema = z
   .object({
     freq: z.enum(['daily', 'weekly', 'monthly']),
     days: z
@@ -38,7 +38,7 @@ export const pushedRoutineRuleSchema = routineRuleSchema.extend({
   time: routineRuleSchema.shape.time.default(null),
 });
 
-export const placeSchema = z
+const placeSchema = z
   .object({
     lat: z.number().min(-90).max(90),
     lng: z.number().min(-180).max(180),
