@@ -1,60 +1,12 @@
-import { createId, DEFAULT_SHEET_COLUMNS } from '@dayleaf/core';
-import {
-  act,
-  fireEvent,
-  renderAsync,
-  screen,
-  waitFor,
-  within,
-} from '@testing-library/react-native';
-import { useKeyEventListener } from 'expo-key-event';
-import { BackHandler } from 'react-native';
-import { createBoardFixture, loadColumnTitles, seedBoard } from '@/dev/testing/createBoardFixture';
-import { renderScreen } from '@/dev/testing/renderScreen';
-import { useAppLockStore } from '@/features/appLock/appLockStore';
+import { DEFAULT_SHEET_COLUMNS } from '@dayleaf/core';
+import { fireEvent, renderAsync, screen, waitFor } from '@testing-library/react-native';
+import { createBoardFixture, loadColumnTitles } from '@/dev/testing/createBoardFixture';
 import { KanbanView } from '@/features/kanban/components/KanbanView';
 import { loadSheetContent } from '@/repositories/sheetContent';
 import { moveCard } from '@/services/commands/cards';
 import { getEntity, updateEntity } from '@/services/commands/entities';
 import { createItem, updateItem } from '@/services/commands/items';
-import { ProjectScreen } from '../screens/ProjectScreen';
-
-async function renderBoard() {
-  const projectId = createId();
-  let board;
-  const { onNavigate } = await renderScreen(ProjectScreen, {
-    params: { projectId },
-    seedDatabase: async (database) => {
-      board = await seedBoard(database, ['Card B', 'Card A'], projectId);
-    },
-  });
-  await screen.findByText('Card A');
-  return { ...board, onNavigate };
-}
-
-async function pressControls(...labels) {
-  for (const label of labels) {
-    await waitFor(() => expect(screen.getByLabelText(label)).toBeEnabled());
-    fireEvent.press(screen.getByLabelText(label));
-  }
-}
-
-function expectColumn(name, expectedTitles) {
-  return waitFor(() => {
-    const titles = within(screen.getByLabelText(`${name} column`)).queryAllByText(/^Card /);
-    expect(titles.map((title) => title.props.children).sort()).toEqual(expectedTitles);
-  });
-}
-
-function getViewProps() {
-  return screen.UNSAFE_getByType(KanbanView).props;
-}
-
-function pressKey(keyPress) {
-  return act(async () => jest.mocked(useKeyEventListener).mock.lastCall[0](keyPress));
-}
-
-afterEach(() => act(() => useAppLockStore.setState({ isEnabled: false })));
+import { expectColumn, getViewProps, pressControls, renderBoard } from './boardScreenDriver';
 
 describe('Kanban', () => {
   it('adds a card inline', async () => {
@@ -189,98 +141,6 @@ describe('toolbar', () => {
     await pressControls('Card Café');
 
     await expectColumn('Todo', ['Card A', 'Card B', 'Card Café']);
-  });
-});
-
-describe('selection', () => {
-  it('selects a group with one tap', async () => {
-    await renderBoard();
-    await pressControls('Select', 'Card A', 'Card B', 'More actions', 'Group');
-    await screen.findAllByHintText('In a group');
-
-    await pressControls('Select', 'Card A');
-
-    expect(screen.getByText('2 selected')).toBeOnTheScreen();
-  });
-
-  it("ends with Android's back button", async () => {
-    const addListenerSpy = jest.spyOn(BackHandler, 'addEventListener');
-    await renderBoard();
-    await pressControls('Select', 'Card A');
-
-    await act(async () => addListenerSpy.mock.lastCall[1]());
-
-    expect(screen.queryByText('1 selected')).toBeNull();
-  });
-
-  it('ungroups', async () => {
-    await renderBoard();
-    await pressControls('Select', 'Card A', 'Card B', 'More actions', 'Group');
-    await screen.findAllByHintText('In a group');
-
-    await pressControls('Select', 'Card A', 'More actions', 'Ungroup');
-
-    await waitFor(() => expect(screen.queryAllByHintText('In a group').length).toBe(0));
-  });
-
-  it('copies and pastes across sheets', async () => {
-    await renderBoard();
-    await pressControls('Select', 'Card A', 'Copy');
-    await screen.findByText(/^Copied/);
-
-    fireEvent.press(screen.getByText('Ideas'));
-    await pressControls('Add to board', 'Paste');
-
-    await expectColumn('Todo', ['Card A']);
-  });
-
-  it.each([
-    ['Duplicate', ['Card A', 'Card A', 'Card B']],
-    ['Archive', ['Card B']],
-  ])('applies %s', async (action, expectedTitles) => {
-    await renderBoard();
-
-    await pressControls('Select', 'Card A', 'More actions', action);
-
-    await expectColumn('Todo', expectedTitles);
-  });
-
-  it('restores deleted cards from the toast', async () => {
-    await renderBoard();
-    await pressControls('Select', 'Card A', 'Card B', 'Delete');
-    await expectColumn('Todo', []);
-
-    fireEvent.press(screen.getByText('Undo'));
-
-    await expectColumn('Todo', ['Card A', 'Card B']);
-  });
-
-  it('moves up within its column without a drag', async () => {
-    const { database, sheetId } = await renderBoard();
-
-    await pressControls('Select', 'Card A', 'Move to', 'Move up');
-
-    await waitFor(async () =>
-      expect((await loadColumnTitles(database, sheetId)).Todo).toEqual(['Card A', 'Card B']),
-    );
-  });
-
-  it('ignores keys while the app is locked', async () => {
-    useAppLockStore.setState({ isEnabled: true, status: 'locked' });
-    await renderBoard();
-
-    await pressKey({ key: 'KeyA', metaKey: true });
-
-    expect(screen.queryByText('2 selected')).toBeNull();
-  });
-
-  it('moves to the next column with an arrow key', async () => {
-    await renderBoard();
-    await pressControls('Select', 'Card A');
-
-    await pressKey({ key: 'ArrowRight' });
-
-    await expectColumn('Doing', ['Card A']);
   });
 });
 

@@ -33,7 +33,13 @@ export function KanbanCard({
 }: KanbanCardProps): ReactElement {
   const styles = useStyles();
   const { today, timeZone } = useToday();
-  if (!editing) return <CardFace item={item} />;
+  // Focusable, so that a keyboard can scroll a read-only column.
+  if (!editing)
+    return (
+      <View accessible tabIndex={0}>
+        <CardFace item={item} />
+      </View>
+    );
 
   const { isSelecting, selectedIds, toggleSelected, openItem, openElementMenu } = editing;
   const isSelected = selectedIds.has(cardId);
