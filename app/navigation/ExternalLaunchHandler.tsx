@@ -1,7 +1,8 @@
-import { NavigationContainerRefContext, useNavigation } from '@react-navigation/native';
+import { NavigationContainerRefContext } from '@react-navigation/native';
 import { use, useEffect, useSyncExternalStore } from 'react';
 import { useLockStatus } from '@/features/appLock/appLockStore';
 import { openQuickCapture } from '@/features/capture/quickCaptureStore';
+import { useOpenItem } from '@/features/items/hooks/useOpenItem';
 import { AccountContext } from '@/services/session/SessionContext';
 import { setLaunchRequest, useLaunchRequestStore } from './launchRequestStore';
 
@@ -17,7 +18,7 @@ function useIsNavigationReady(): boolean {
 
 /** Carries out the pending launch request once the app is unlocked and signed in. */
 export function ExternalLaunchHandler(): null {
-  const navigation = useNavigation();
+  const openItem = useOpenItem();
   const account = use(AccountContext);
   const isUnlocked = useLockStatus() === 'unlocked';
   const canNavigate = useIsNavigationReady() && isUnlocked;
@@ -32,10 +33,8 @@ export function ExternalLaunchHandler(): null {
     }
     // The ids differ when the alarm's account needed a sign-in and the user chose another one.
     const { accountId, itemId, itemType } = request.alarm;
-    if (accountId !== account.id) return;
-    if (itemType === 'routine') navigation.navigate('Routine', { itemId });
-    else navigation.navigate('ItemEditor', { itemId });
-  }, [request, canNavigate, account, navigation]);
+    if (accountId === account.id) openItem({ id: itemId, type: itemType });
+  }, [request, canNavigate, account, openItem]);
 
   return null;
 }

@@ -11,8 +11,7 @@ import { ProgressBar } from '@/shared/components/ProgressBar';
 import { Text } from '@/shared/components/Text';
 import { Radius, Spacing } from '@/shared/constants/layout';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
-
-const KILOBYTE = 1024;
+import { formatFileSize } from '@/shared/utils/formatNumber';
 
 interface AttachmentTileProps {
   attachmentId: string;
@@ -23,10 +22,7 @@ interface AttachmentTileProps {
 function describeUpload(attachment: LocalAttachment | null): string {
   if (!attachment) return 'From another device';
   if (attachment.uploadState === 'rejected') return 'Couldn’t upload';
-  const kilobyteCount = Math.ceil(attachment.byteCount / KILOBYTE);
-  return kilobyteCount < KILOBYTE
-    ? `${kilobyteCount} KB`
-    : `${(kilobyteCount / KILOBYTE).toFixed(1)} MB`;
+  return formatFileSize(attachment.byteCount);
 }
 
 /** A file of a message, with its upload progress. One that another device sent is not downloaded. */

@@ -1,5 +1,4 @@
 import { MAX_COMPANION_INPUT_LENGTH } from '@dayleaf/core';
-import { formatNumber } from '@dayleaf/core/records';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Banner } from '@/shared/components/Banner';
@@ -7,7 +6,7 @@ import { IconButton } from '@/shared/components/IconButton';
 import { TextInput } from '@/shared/components/TextField';
 import { Radius, Shadow, Spacing } from '@/shared/constants/layout';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
-import { getDeviceLocale } from '@/shared/utils/deviceLocale';
+import { formatNumber } from '@/shared/utils/formatNumber';
 import { useAttachmentPicker } from '../hooks/useAttachmentPicker';
 import { useMessageDraft } from '../hooks/useMessageDraft';
 import { AttachButton } from './AttachButton';
@@ -21,8 +20,7 @@ interface ComposerProps {
 }
 
 function describeExcessLength(length: number): string {
-  const locale = getDeviceLocale();
-  return `A message can have up to ${formatNumber(MAX_COMPANION_INPUT_LENGTH, locale)} characters. This one has ${formatNumber(length, locale)}.`;
+  return `A message can have up to ${formatNumber(MAX_COMPANION_INPUT_LENGTH)} characters. This one has ${formatNumber(length)}.`;
 }
 
 export function Composer({ leading, showsOfflineNotice, onSend }: ComposerProps): ReactElement {

@@ -1,8 +1,8 @@
-import { createStore, useStore } from 'zustand';
+import { useStore } from 'zustand';
 import { useDraftWriter } from '@/features/items/hooks/useDraftWriter';
 import { getPreference, savePreference } from '@/repositories/preferences';
 import { useLocalQuery } from '@/services/hooks/useLocalQuery';
-import { useAccountSession } from '@/services/session/SessionContext';
+import { createSessionStoreHook } from '@/services/session/createSessionStoreHook';
 
 const DRAFT_KEY = 'companionDraft';
 
@@ -21,35 +21,32 @@ interface MessageDraftState {
   flushDraft(): void;
 }
 
-// Home and the Companion screen are mounted together and edit one draft.
-const editedDraftStore = createStore<{ sessionId: string | null; draft: MessageDraft }>(() => ({
-  sessionId: null,
-  draft: EMPTY_DRAFT,
-}));
+// Home and the Companion screen are mounted together and edit one draft. It is null until edited.
+const useEditedDraftStore = createSessionStoreHook<{ draft: MessageDraft | null }>({ draft: null });
 
 /** The unsent message. It survives a restart. */
 export function useMessageDraft(): MessageDraftState {
-  const { sessionId } = useAccountSession();
   const draftWriter = useDraftWriter();
-  const editedState = useStore(editedDraftStore);
+  const editedDraftStore = useEditedDraftStore();
+  const { draft: editedDraft } = useStore(editedDraftStore);
   const { data: storedDraft } = useLocalQuery({
     queryKey: [DRAFT_KEY],
     topics: [],
     load: (database) => getPreference<MessageDraft>(database, DRAFT_KEY),
   });
-
-  const selectDraft = (state: typeof editedState): MessageDraft =>
-    state.sessionId === sessionId ? state.draft : (storedDraft ?? EMPTY_DRAFT);
-  const getDraft = (): MessageDraft => selectDraft(editedDraftStore.getState());
+  const initialDraft = storedDraft ?? EMPTY_DRAFT;
+  const getDraft = (): MessageDraft => editedDraftStore.getState().draft ?? initialDraft;
 
   function updateDraft(fields: Partial<MessageDraft>): void {
-    const draft = { ...getDraft(), ...fields };
-    editedDraftStore.setState({ sessionId, draft });
-    draftWriter.scheduleWrite((database) => savePreference(database, DRAFT_KEY, draft, 'draft'));
+    editedDraftStore.setState({ draft: { ...getDraft(), ...fields } });
+    // The write reads the draft when it runs, since the other screen may have sent it by then.
+    draftWriter.scheduleWrite((database) =>
+      savePreference(database, DRAFT_KEY, getDraft(), 'draft'),
+    );
   }
 
   return {
-    draft: selectDraft(editedState),
+    draft: editedDraft ?? initialDraft,
     getDraft,
     updateDraft,
     flushDraft: draftWriter.flushWrite,

@@ -55,6 +55,8 @@ export function RetrospectiveScreen({
   });
 
   function deleteRetrospective(): void {
+    // A second tap during the transition would also close the screen below.
+    if (!navigation.isFocused()) return;
     navigation.goBack();
     void runCommand((database) => deleteEntity(database, 'retrospective', retrospectiveId), {
       undoMessage: 'Retrospective deleted',

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
+import { useOpenItem } from '@/features/items/hooks/useOpenItem';
 import { isCardResolved } from '@/services/companion/proposals';
 import type { ChangeItemCard, ChooseItemCard, ItemChange } from '@/shared/api/generated';
 import { Icon } from '@/shared/components/Icon';
 import { useCardCommands } from '../../hooks/useCardCommands';
 import { useCurrentItems } from '../../hooks/useCurrentItems';
-import { useOpenItem } from '../../hooks/useOpenItem';
 import { getChangeCaption } from '../../utils/cardLabels';
 import { CardFrame, type CardProps } from './CardFrame';
 import { ChangeDetails } from './ChangeDetails';

@@ -1,5 +1,6 @@
 import { getPlainText } from '@dayleaf/core';
 import type { ReactElement } from 'react';
+import { useOpenItem } from '@/features/items/hooks/useOpenItem';
 import { useSheetState } from '@/features/items/hooks/useSheetState';
 import { isAlarmInPast } from '@/features/items/utils/alarmOptions';
 import { formatSchedule } from '@/features/items/utils/formatSchedule';
@@ -9,7 +10,6 @@ import type { CreateItemCard } from '@/shared/api/generated';
 import { IconButton } from '@/shared/components/IconButton';
 import { useToday } from '@/shared/hooks/useToday';
 import { useCardCommands } from '../../hooks/useCardCommands';
-import { useOpenItem } from '../../hooks/useOpenItem';
 import { getCreationCaption } from '../../utils/cardLabels';
 import { BodyPreview } from './BodyPreview';
 import { CardNote, DueChips, PriorityChip, ValueChip, ValueRow } from './CardDetails';

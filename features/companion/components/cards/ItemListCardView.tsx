@@ -1,9 +1,9 @@
 import { formatCount } from '@dayleaf/core';
 import { useState, type ReactElement } from 'react';
+import { useOpenItem } from '@/features/items/hooks/useOpenItem';
 import type { ItemListCard } from '@/shared/api/generated';
 import { Button } from '@/shared/components/Button';
 import { useCurrentItems } from '../../hooks/useCurrentItems';
-import { useOpenItem } from '../../hooks/useOpenItem';
 import { CardNote } from './CardDetails';
 import { CardFrame } from './CardFrame';
 import { ItemSummaryRow } from './ItemSummaryRow';
