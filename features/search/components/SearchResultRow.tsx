@@ -12,6 +12,7 @@ import { FontFamily } from '@/shared/constants/typography';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
 import { useToday } from '@/shared/hooks/useToday';
 import { formatDate, formatRelativeDate } from '@/shared/utils/formatDate';
+import { deriveTitle } from '@/shared/utils/pageTitle';
 import { createSnippet, splitByMatches } from '../utils/highlights';
 
 interface SearchResultRowProps {
@@ -33,10 +34,10 @@ function Highlights({ text, terms }: { text: string; terms: string[] }): ReactNo
   );
 }
 
-/** Names a result that has no title by where or when it was written. */
-function getFallbackTitle({ board, date }: SearchResult): string {
+/** Names a result that has no title by where or when it was written, or by its first line. */
+function getFallbackTitle({ board, date, text }: SearchResult): string {
   if (board) return board.projectTitle;
-  return date ? formatDate(date, 'longWithYear') : 'Untitled';
+  return date ? formatDate(date, 'longWithYear') : deriveTitle(text);
 }
 
 export function SearchResultRow({ result, terms, onPress }: SearchResultRowProps): ReactElement {

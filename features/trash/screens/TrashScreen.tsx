@@ -3,6 +3,7 @@ import { getTrashCutoff } from '@dayleaf/core/trash';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import type { Database } from '@/repositories/database';
+import { findEntities } from '@/repositories/entities';
 import { listTrashEntries, TRASH_ENTITY_TYPES, type TrashEntry } from '@/repositories/trash';
 import { restoreFromTrash } from '@/services/commands/trash';
 import { useCommand } from '@/services/hooks/useCommand';
@@ -14,6 +15,7 @@ import { QueryView } from '@/shared/components/QueryView';
 import { Screen } from '@/shared/components/Screen';
 import { useTargetSheet } from '@/shared/hooks/useTargetSheet';
 import { useToday } from '@/shared/hooks/useToday';
+import { getPageTitle } from '@/shared/utils/pageTitle';
 import { DeleteForeverSheet } from '../components/DeleteForeverSheet';
 import { TrashRow, type ListedTrashEntry } from '../components/TrashRow';
 import { countRemainingDays } from '../utils/remainingDays';
@@ -21,9 +23,13 @@ import { countRemainingDays } from '../utils/remainingDays';
 /** The device's clock only hides entries. Purging them is left to the server's clock. */
 async function loadEntries(database: Database): Promise<ListedTrashEntry[]> {
   const cutoff = getTrashCutoff(new Date().toISOString());
-  return (await listTrashEntries(database, cutoff)).map((entry) => ({
+  const entries = await listTrashEntries(database, cutoff);
+  const untitledIds = entries.filter(({ title }) => !title).map(({ entityId }) => entityId);
+  const untitledPages = await findEntities(database, 'page', untitledIds);
+  const contentsById = new Map(untitledPages.map(({ id, content }) => [id, content]));
+  return entries.map((entry) => ({
     ...entry,
-    title: entry.title || 'Untitled',
+    title: getPageTitle(entry.title, contentsById.get(entry.entityId) ?? null),
     remainingDayCount: countRemainingDays(entry.deletedAt, cutoff),
   }));
 }
