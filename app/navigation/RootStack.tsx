@@ -47,7 +47,8 @@ function RootLayout({ children }: { children: ReactNode }): ReactElement {
 
 // The app opens on the first screen whose condition holds.
 export const RootStack = createNativeStackNavigator({
-  screenOptions: { headerShown: false },
+  // From iOS 26 on, a swipe anywhere goes back, which would take over board pans and photo resizing.
+  screenOptions: { headerShown: false, fullScreenGestureEnabled: false },
   layout: ({ children }) => <RootLayout>{children}</RootLayout>,
   groups: {
     SignedIn: {
@@ -68,12 +69,7 @@ export const RootStack = createNativeStackNavigator({
         DisplayName: { screen: DisplayNameScreen, if: useNeedsDisplayName },
         Accounts: { screen: AccountsScreen, if: useHasSavedAccounts },
         SignIn: SignInScreen,
-        PublicBoard: {
-          screen: PublicBoardScreen,
-          linking: 'p/:slug',
-          // A full-screen swipe back would compete with panning the board.
-          options: { fullScreenGestureEnabled: false },
-        },
+        PublicBoard: { screen: PublicBoardScreen, linking: 'p/:slug' },
       },
     },
   },

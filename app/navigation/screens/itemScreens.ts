@@ -6,7 +6,5 @@ export const itemScreens = {
     linking: 'items/:itemId?',
     // One editor per item: another item opens above the current one, and never replaces its text.
     getId: ({ params }: { params?: { itemId?: string } }) => params?.itemId,
-    // A back swipe from anywhere on the screen would take the drags that resize a photo.
-    options: { fullScreenGestureEnabled: false },
   },
 };

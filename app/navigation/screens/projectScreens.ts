@@ -3,12 +3,7 @@ import { ArchivedProjectsScreen } from '@/features/projects/screens/ArchivedProj
 import { FolderScreen } from '@/features/projects/screens/FolderScreen';
 
 export const projectScreens = {
-  Project: {
-    screen: ProjectScreen,
-    linking: 'projects/:projectId',
-    // From iOS 26 on, a rightward swipe anywhere goes back, which would take over a canvas pan.
-    options: { fullScreenGestureEnabled: false },
-  },
+  Project: { screen: ProjectScreen, linking: 'projects/:projectId' },
   Folder: { screen: FolderScreen, linking: 'folders/:folderId' },
   ArchivedProjects: { screen: ArchivedProjectsScreen, linking: 'archived-projects' },
 };
