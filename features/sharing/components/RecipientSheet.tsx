@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { INVALID_EMAIL_MESSAGE } from '@/features/accounts/utils/signInErrors';
+import { emailSchema } from '@/features/accounts/utils/emailSchema';
 import { useAccount } from '@/services/session/SessionContext';
 import { BottomSheet, SheetBody, type SheetVisibility } from '@/shared/components/BottomSheet';
 import { Button } from '@/shared/components/Button';
@@ -16,14 +16,12 @@ interface RecipientSheetProps extends SheetVisibility {
 /** The form is outside the sheet's content, so a typed address is still there when it reopens. */
 export function RecipientSheet({ onSubmit, ...visibility }: RecipientSheetProps): ReactElement {
   const ownEmail = useAccount().email;
-  const emailSchema = z
-    .string()
-    .trim()
-    .toLowerCase()
-    .pipe(z.email(INVALID_EMAIL_MESSAGE))
-    .refine((email) => email !== ownEmail, "That's your own address. Enter the new owner's.");
+  const recipientSchema = emailSchema.refine(
+    (email) => email !== ownEmail,
+    "That's your own address. Enter the new owner's.",
+  );
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(z.object({ email: emailSchema })),
+    resolver: zodResolver(z.object({ email: recipientSchema })),
     defaultValues: { email: '' },
   });
   const submitForm = handleSubmit(({ email }) => onSubmit(email));

@@ -21,7 +21,7 @@ import {
   type Transfer,
 } from './transfer-repository';
 
-export const OFFERS_PER_ACCOUNT_LIMIT = { name: 'transfer offers per account', maxCount: 20 };
+const OFFERS_PER_ACCOUNT_LIMIT = { name: 'transfer offers per account', maxCount: 20 };
 
 // An offer between two other accounts gets the same answer as one that does not exist.
 const NOT_PENDING_MESSAGE = 'No pending transfer has this id';
