@@ -69,7 +69,7 @@ test('a server that gets SIGTERM during a push finishes it and exits cleanly', a
   expect([await exitCode, (await tablet.listEntities('item')).length]).toEqual([0, 1]);
 });
 
-test('sync and live updates resume after PostgreSQL restarts during a push', async ({
+test('the server recovers fully after PostgreSQL restarts during a push', async ({
   copyDatabase,
   startServer,
 }) => {
@@ -86,6 +86,7 @@ test('sync and live updates resume after PostgreSQL restarts during a push', asy
 
   expect(await tablet.listEntities('item')).toHaveLength(100);
   await expectRevisionEvent(server, session, phone);
+  expect(await server.stopProcess('SIGTERM'), 'no connection was leaked').toBe(0);
 });
 
 test('an SMTP outage fails sign-in with 503 and leaves sync working', async ({
@@ -104,7 +105,7 @@ test('an SMTP outage fails sign-in with 503 and leaves sync working', async ({
   expect(await tablet.listEntities('item')).toHaveLength(1);
 });
 
-test('devices on two instances hear of and receive each other’s edits', async ({
+test('devices on two instances hear of and receive all edits', async ({
   copyDatabase,
   startServer,
 }) => {

@@ -1,6 +1,7 @@
 import type { AccountEventMap } from '@dayleaf/core';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type { FastifyInstance } from 'fastify';
+import type { Pool, PoolClient } from 'pg';
 import { Server } from 'socket.io';
 import type { Database } from '../db/database';
 import { hashText } from '../hash';
@@ -13,6 +14,18 @@ export interface AccountEvents {
   emitTransfersChanged(accountId: string): void;
   disconnectSession(token: string): void;
   disconnectAccount(accountId: string): void;
+}
+
+/**
+ * The adapter never releases a LISTEN connection that PostgreSQL closed, so each restart would
+ * shrink the pool and block shutdown. It uses only these two methods.
+ */
+function createAdapterPool(pool: Pool): Pool {
+  async function connectClient(): Promise<PoolClient> {
+    const client = await pool.connect();
+    return client.once('end', () => client.release());
+  }
+  return { query: pool.query.bind(pool), connect: connectClient } as Pool;
 }
 
 export function registerAccountEvents(app: FastifyInstance, database: Database): AccountEvents {
@@ -36,7 +49,7 @@ export function registerAccountEvents(app: FastifyInstance, database: Database):
   // The adapter holds a connection for LISTEN, which an app that accepts no sockets does not need.
   app.addHook('onListen', async () => {
     io.adapter(
-      createAdapter(database.$client, {
+      createAdapter(createAdapterPool(database.$client), {
         errorHandler: (err) => app.log.warn({ err }, 'Socket adapter failed'),
       }),
     );
