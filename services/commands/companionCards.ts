@@ -47,7 +47,7 @@ export function acceptCard(
     if (isCardResolved(request, proposal.id)) return;
     const permission = getRequiredPermission(proposal);
     if (permission && !(await getPermissions(transaction))[permission])
-      throw new UserFacingError('The companion isn’t allowed to do this. Check its settings.');
+      throw new UserFacingError("The companion isn't allowed to do this. Check its settings.");
     if (needsDate(proposal)) throw new UserFacingError('Pick a date first.');
 
     await applyProposal(transaction, proposal, timeZone);

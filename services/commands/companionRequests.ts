@@ -20,7 +20,7 @@ export function queueRequest(
   return database.runTransaction(async (transaction) => {
     if (message.attachments.length > 0 && !(await getPermissions(transaction)).readAttachments)
       throw new UserFacingError(
-        'Reading attachments is off. Remove the files, or allow it in the companion’s settings.',
+        "Reading attachments is off. Remove the files, or allow it in the companion's settings.",
       );
     const { id } = await createEntity(transaction, 'companionRequest', message);
     await saveDelivery(transaction, id, { status: 'queued', settings });

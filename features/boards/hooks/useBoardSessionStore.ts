@@ -1,7 +1,5 @@
-import { createStore, type StoreApi } from 'zustand';
 import type { BoardHistory } from '@/services/commands/boardHistory';
-import type { AccountSession } from '@/services/session/accountSession';
-import { useAccountSession } from '@/services/session/SessionContext';
+import { createSessionStoreHook } from '@/services/session/createSessionStoreHook';
 import type { BoardElement } from '@/shared/api/generated';
 
 interface BoardSessionState {
@@ -9,17 +7,7 @@ interface BoardSessionState {
   copiedElements: BoardElement[];
 }
 
-const storesBySession = new WeakMap<AccountSession, StoreApi<BoardSessionState>>();
-
-function getStore(session: AccountSession): StoreApi<BoardSessionState> {
-  const store =
-    storesBySession.get(session) ??
-    createStore<BoardSessionState>(() => ({ historiesBySheetId: {}, copiedElements: [] }));
-  storesBySession.set(session, store);
-  return store;
-}
-
-/** What outlives an open board, but never reaches another account or the next launch. */
-export function useBoardSessionStore(): StoreApi<BoardSessionState> {
-  return getStore(useAccountSession());
-}
+export const useBoardSessionStore = createSessionStoreHook<BoardSessionState>({
+  historiesBySheetId: {},
+  copiedElements: [],
+});

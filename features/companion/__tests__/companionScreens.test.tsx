@@ -213,7 +213,7 @@ describe('retrospectives', () => {
 
     fireEvent.press(screen.getByText('15'));
 
-    expect(await screen.findByText(/can’t be before the start date/)).toBeOnTheScreen();
+    expect(await screen.findByText(/can't be before the start date/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Write retrospective' })).toBeDisabled();
   });
 

@@ -21,7 +21,7 @@ interface AttachmentTileProps {
 
 function describeUpload(attachment: LocalAttachment | null): string {
   if (!attachment) return 'From another device';
-  if (attachment.uploadState === 'rejected') return 'Couldn’t upload';
+  if (attachment.uploadState === 'rejected') return "Couldn't upload";
   return formatFileSize(attachment.byteCount);
 }
 

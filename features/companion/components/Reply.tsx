@@ -43,7 +43,7 @@ function FailedReply({ request: { id, delivery } }: ReplyProps): ReactElement {
       message={
         delivery?.status === 'failed'
           ? delivery.message
-          : 'I couldn’t finish this one. Nothing was changed.'
+          : "I couldn't finish this one. Nothing was changed."
       }
       action={{
         label: 'Retry',

@@ -1,5 +1,4 @@
 import type { CalendarDate } from '@dayleaf/core';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ItemListEntry } from '@/repositories/items';
@@ -13,6 +12,7 @@ import { GUTTER, Spacing } from '@/shared/constants/layout';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
 import { useToday } from '@/shared/hooks/useToday';
 import { playLightHaptic } from '@/shared/utils/haptics';
+import { useOpenItem } from '../hooks/useOpenItem';
 import { useItemActions, type ItemSheetName } from '../hooks/useItemActions';
 import { useRowCompletion } from '../hooks/useRowCompletion';
 import { useSheetState } from '../hooks/useSheetState';
@@ -46,7 +46,7 @@ function describeEntry({ item, occurrence }: ItemListEntry, segments: MetadataSe
 export function ItemRow({ entry, listDate }: ItemRowProps): ReactElement {
   const { item, occurrence } = entry;
   const styles = useStyles();
-  const navigation = useNavigation();
+  const openItem = useOpenItem();
   const { today, timeZone } = useToday();
   const sheets = useSheetState<ItemSheetName>(item.id);
   const completion = useRowCompletion(entry);
@@ -83,11 +83,7 @@ export function ItemRow({ entry, listDate }: ItemRowProps): ReactElement {
           <Touchable
             aria-label={describeEntry(entry, segments)}
             {...getAccessibilityActionProps(menuActions)}
-            onPress={() =>
-              navigation.navigate(item.type === 'routine' ? 'Routine' : 'ItemEditor', {
-                itemId: item.id,
-              })
-            }
+            onPress={() => openItem(item)}
             onLongPress={openMenu}
             style={styles.content}
           >

@@ -56,7 +56,7 @@ export function RetrospectiveContent({
       message={
         isOffline
           ? "You're offline. Connect to write this retrospective."
-          : 'This retrospective couldn’t be written.'
+          : "This retrospective couldn't be written."
       }
       action={{
         label: 'Retry',

@@ -13,7 +13,7 @@ import { formatPeriod } from '../utils/periods';
 /** The first line of a written retrospective is its opening, which holds no Markdown. */
 function getSummary({ text, status }: Retrospective): string | undefined {
   if (text) return text.split('\n', 1)[0];
-  return status === 'pending' ? 'Being written…' : 'Couldn’t be written. Open it to retry.';
+  return status === 'pending' ? 'Being written…' : "Couldn't be written. Open it to retry.";
 }
 
 export function RetrospectiveRow({

@@ -122,5 +122,5 @@ it("does not read another account's file", async () => {
 
   const request = await askCompanion(await createTestAccount(app), '', { attachments });
 
-  expect(request.resultCards).toMatchObject([{ kind: 'notice', title: 'A file didn’t arrive' }]);
+  expect(request.resultCards).toMatchObject([{ kind: 'notice', title: "A file didn't arrive" }]);
 });

@@ -80,7 +80,7 @@ describe('creating', () => {
   it('explains a repeat that a routine cannot have', async () => {
     const { replyText } = await askCompanion(account, 'Swim three times a week');
 
-    expect(replyText).toContain('I can’t repeat it that way');
+    expect(replyText).toContain("I can't repeat it that way");
   });
 
   it('keeps all of a long text in a memo', async () => {
@@ -126,7 +126,7 @@ describe('changing', () => {
     ['Move the dentist to 4', 'Dentist check-up', { dueDate: '2027-01-12', dueTime: '16:00' }],
     ['Mvoe the dentsit to Thursday', 'Dentist check-up', { dueDate: '2027-01-14' }],
     ['The dentist is now on Thursday', 'Dentist check-up', { dueDate: '2027-01-14' }],
-    ['Can’t make the dentist, push it a week', 'Dentist check-up', { dueDate: '2027-01-19' }],
+    ["Can't make the dentist, push it a week", 'Dentist check-up', { dueDate: '2027-01-19' }],
     ['Push the dentist back two days', 'Dentist check-up', { dueDate: '2027-01-14' }],
     ['Reschedule the dentist', 'Dentist check-up', { dueDate: null, hasUnresolvedDate: true }],
     [
@@ -180,19 +180,19 @@ describe('changing', () => {
   it('takes "it" as an item of the same message before one of the previous answer', async () => {
     await askCompanion(account, 'When is the dentist?');
 
-    const cards = await getCards('I didn’t call the landlord. Move it to Monday');
+    const cards = await getCards("I didn't call the landlord. Move it to Monday");
 
     expect(cards.at(-1)).toMatchObject({ kind: 'changeItem', item: { title: 'Call landlord' } });
   });
 
   it('takes "the last one" by its position in the previous list', async () => {
-    await askCompanion(account, 'What’s due tomorrow?');
+    await askCompanion(account, "What's due tomorrow?");
 
     expect(await getCards('Delete the last one')).toMatchObject([{ item: { title: 'Pay rent' } }]);
   });
 
   it("does not complete today's routine from tomorrow's list", async () => {
-    await askCompanion(account, 'What’s due tomorrow?');
+    await askCompanion(account, "What's due tomorrow?");
 
     expect(await getCards('Mark them all done')).toMatchObject([{ item: { title: 'Pay rent' } }]);
   });
@@ -222,7 +222,7 @@ describe('changing', () => {
 
     expect(request).toMatchObject({
       resultCards: [],
-      replyText: expect.stringContaining('couldn’t find'),
+      replyText: expect.stringContaining("couldn't find"),
     });
   });
 
@@ -237,7 +237,7 @@ describe('changing', () => {
 
 describe('answering', () => {
   it.each([
-    ['What’s due tomorrow?', ['Stretch', 'Pay rent']],
+    ["What's due tomorrow?", ['Stretch', 'Pay rent']],
     ['what do I have next week', ['Dentist check-up']],
     ['Anything overdue?', ['Renew passport']],
     ['What did I finish this week?', ['Send invoice']],
@@ -268,8 +268,8 @@ describe('answering', () => {
 
   it.each([
     'ok cool thanks',
-    'That’s not what I meant',
-    'I’m so tired today',
+    "That's not what I meant",
+    "I'm so tired today",
     'Create a project called Garden',
   ])('proposes nothing for "%s"', async (input) => {
     expect(await askCompanion(account, input)).toMatchObject({ state: 'done', resultCards: [] });

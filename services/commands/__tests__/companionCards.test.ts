@@ -203,20 +203,20 @@ describe('permissions', () => {
     const { database, acceptProposal } = await createCardFixture(createFakeItemCard({}));
     await setPermission(database, 'createItems', false);
 
-    await expect(acceptProposal()).rejects.toThrow('isn’t allowed');
+    await expect(acceptProposal()).rejects.toThrow("isn't allowed");
   });
 
   it('refuses to edit after editItems is turned off', async () => {
     const { database, acceptProposal } = await createChangeFixture({ action: 'complete' });
     await setPermission(database, 'editItems', false);
 
-    await expect(acceptProposal()).rejects.toThrow('isn’t allowed');
+    await expect(acceptProposal()).rejects.toThrow("isn't allowed");
   });
 
   it('refuses to delete by default', async () => {
     const { acceptProposal } = await createChangeFixture({ action: 'delete' });
 
-    await expect(acceptProposal()).rejects.toThrow('isn’t allowed');
+    await expect(acceptProposal()).rejects.toThrow("isn't allowed");
   });
 
   it('deletes once deleteItems is on', async () => {

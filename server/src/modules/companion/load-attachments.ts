@@ -15,7 +15,7 @@ export async function loadAttachments(
   if (attachmentIds.length > 0 && !(await canReadAttachments(executor, ownerId))) {
     const notice = createNoticeCard(
       'Reading attachments is off',
-      'I didn’t open what you attached. You can allow it in the companion’s permissions.',
+      "I didn't open what you attached. You can allow it in the companion's permissions.",
     );
     return { attachments: [], notices: [notice] };
   }
@@ -28,7 +28,7 @@ export async function loadAttachments(
       const bytes = await buffer(readAttachmentSlices(executor, info));
       attachments.push({ contentType: info.contentType, bytes });
     } else {
-      notices.push(createNoticeCard('A file didn’t arrive', 'Please attach it again.'));
+      notices.push(createNoticeCard("A file didn't arrive", 'Please attach it again.'));
     }
   }
   return { attachments, notices };

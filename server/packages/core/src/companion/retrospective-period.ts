@@ -13,7 +13,7 @@ export function countPeriodDays({ from, to }: Period): number {
 
 /** Returns a message for the user when `period` cannot have a retrospective, and null when it can. */
 export function getRetrospectivePeriodError(period: Period): string | null {
-  if (period.to < period.from) return 'The end date can’t be before the start date.';
+  if (period.to < period.from) return "The end date can't be before the start date.";
   if (countPeriodDays(period) > MAX_RETROSPECTIVE_DAYS)
     return `A retrospective can cover at most ${MAX_RETROSPECTIVE_DAYS} days.`;
   return null;

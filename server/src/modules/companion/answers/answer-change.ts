@@ -102,5 +102,5 @@ export async function answerChange(
   if (ineligibleItem) return { text: explainIneligibility(ineligibleItem), cards: [] };
   const similarItems = await matchMistypedItems(context, target, eligibility);
   if (similarItems.length > 0) return proposeChange(context, similarItems, change, target);
-  return { text: `I couldn’t find “${target}”. Try a word or two from its title.`, cards: [] };
+  return { text: `I couldn't find “${target}”. Try a word or two from its title.`, cards: [] };
 }

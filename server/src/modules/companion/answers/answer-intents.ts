@@ -64,7 +64,7 @@ function limitIntents(intents: Intent[]): Intent[] {
   );
   if (intents.length <= count) return intents;
   const message = `I took the first ${count} and left out the other ${intents.length - count}. Send those in another message.`;
-  return [...intents.slice(0, count), { kind: 'notice', title: 'That’s a long list', message }];
+  return [...intents.slice(0, count), { kind: 'notice', title: "That's a long list", message }];
 }
 
 function announceProposals(replies: CompanionReply[]): string {

@@ -34,7 +34,7 @@ function answerDraftChange(
   const text =
     cards.length > 0
       ? 'Here it is with that change. Accept this in place of the earlier card.'
-      : 'That hasn’t been added yet. Accept or discard its card first.';
+      : "That hasn't been added yet. Accept or discard its card first.";
   return { text, cards };
 }
 
@@ -76,7 +76,7 @@ export async function answerPronounChange(
   return drafts.length === 1 || (drafts.length > 1 && pronoun === 'all')
     ? answerDraftChange(context, drafts, change)
     : {
-        text: 'I’m not sure which item you mean. Give me a word or two from its title.',
+        text: "I'm not sure which item you mean. Give me a word or two from its title.",
         cards: [],
       };
 }

@@ -32,7 +32,7 @@ export async function answerSearch(
   query: string,
   fallbackItem?: ItemDraft,
 ): Promise<CompanionReply> {
-  const notFoundText = `I couldn’t find “${query}” in your items.`;
+  const notFoundText = `I couldn't find “${query}” in your items.`;
   const stems = listSearchStems(query);
   if (stems.length === 0) return { text: notFoundText, cards: [] };
 

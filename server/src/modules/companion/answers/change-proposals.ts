@@ -56,7 +56,7 @@ export function proposeChange(
   const options = items
     .slice(0, MAX_OPTION_COUNT)
     .map((item) => ({ item, change: resolveChange(item, change, context) }));
-  const hint = items.length > options.length ? ' If it isn’t here, give me more of its title.' : '';
+  const hint = items.length > options.length ? " If it isn't here, give me more of its title." : '';
   return {
     text: `More than one item matches “${name}”. Which do you mean?${hint}`,
     cards: [{ id: createId(), kind: 'chooseItem', options }],
@@ -71,6 +71,6 @@ export function explainIneligibility({ title, type, status }: ItemSummary): stri
   if (type === 'routine')
     return `“${title}” is a routine. Open it to change its schedule, or ask me to skip a day.`;
   if (type === 'memo' || type === 'event')
-    return `That doesn’t apply to “${title}”, which isn’t a to-do.`;
+    return `That doesn't apply to “${title}”, which isn't a to-do.`;
   return `“${title}” is still open.`;
 }

@@ -13,7 +13,7 @@ import {
 const TOTAL_TIMEOUT_MS = 50_000;
 
 const FAILURE_MESSAGES: Record<ExtractionFailure, string> = {
-  encrypted: 'It’s protected by a password. Save a copy without one and attach that.',
+  encrypted: "It's protected by a password. Save a copy without one and attach that.",
   corrupt: 'The file seems to be damaged. Export or photograph it again.',
   tooComplex: 'It took too long to read. Try a smaller file, or one page at a time.',
   unsupported: 'I can read only photos and PDFs.',
@@ -30,7 +30,7 @@ function listNotices(result: ExtractionResult, fileName: string): Intent[] {
     return [
       {
         kind: 'notice',
-        title: `I couldn’t read ${fileName}`,
+        title: `I couldn't read ${fileName}`,
         message: FAILURE_MESSAGES[result.failure],
       },
     ];

@@ -26,7 +26,7 @@ const NO_SUBJECT_INTENT: Intent = {
 const UNSUPPORTED_RECURRENCE_INTENT: Intent = {
   kind: 'reply',
   text:
-    'I can’t repeat it that way. A routine has set weekdays or dates, one time of day and no end, ' +
+    "I can't repeat it that way. A routine has set weekdays or dates, one time of day and no end, " +
     'like “every Monday and Thursday at 7”. You can pick a date to add it once.',
 };
 

@@ -33,9 +33,9 @@ const FACT_CUES = [
 ];
 
 const SENTIMENT_REPLY =
-  'I’m better with plans than with conversation. To keep that, start it with “Note:”, or write it down when you close the day.';
+  "I'm better with plans than with conversation. To keep that, start it with “Note:”, or write it down when you close the day.";
 const REMARK_REPLY =
-  'I didn’t find anything to add or change in that. Tell me what to do, like “Call Sam tomorrow”, or start with “Note:” to keep it as a memo.';
+  "I didn't find anything to add or change in that. Tell me what to do, like “Call Sam tomorrow”, or start with “Note:” to keep it as a memo.";
 
 function isStatement(text: string): boolean {
   return matchesAny(text, STATEMENTS) && !startsWithTaskVerb(text) && !OBLIGATION.test(text);

@@ -3,9 +3,9 @@ import type { Intent } from './intent';
 
 const ABILITIES =
   'I can add to-dos, reminders, routines, events, memos and records, change the ones you have, ' +
-  'tell you what’s due or done, look back on a week or a month, and read a photo or PDF. ' +
-  'Try “Remind me to call Sam on Friday at 5” or “What’s due tomorrow?”';
-const CANNOT_HELP = `I can’t help with that one. ${ABILITIES}`;
+  "tell you what's due or done, look back on a week or a month, and read a photo or PDF. " +
+  "Try “Remind me to call Sam on Friday at 5” or “What's due tomorrow?”";
+const CANNOT_HELP = `I can't help with that one. ${ABILITIES}`;
 
 export const CANNOT_HELP_INTENT: Intent = { kind: 'reply', text: CANNOT_HELP };
 
@@ -39,7 +39,7 @@ function createTalkPattern(wording: string): RegExp {
 const SMALL_TALK_REPLIES: [RegExp, string][] = [
   [createTalkPattern(HELP_REQUEST), ABILITIES],
   [createTalkPattern(FAREWELL), 'See you soon.'],
-  [createTalkPattern(`(?<!no )${THANKS}`), 'You’re welcome.'],
+  [createTalkPattern(`(?<!no )${THANKS}`), "You're welcome."],
   [createTalkPattern(GREETING), `Hello! ${ABILITIES}`],
   [
     createTalkPattern(`${INTERJECTION}|no thanks|`),
@@ -49,7 +49,7 @@ const SMALL_TALK_REPLIES: [RegExp, string][] = [
 
 const ATTACHMENT =
   '(?:this|these|it|(?:this|the|my) (?:attached )?(?:photo|picture|pdf|file|attachment))';
-const OPEN_THE_ITEM = 'I can’t do that for you, but you can once you open the item.';
+const OPEN_THE_ITEM = "I can't do that for you, but you can once you open the item.";
 
 const UNSUPPORTED_REQUEST_REPLIES: [RegExp, string][] = [
   [
@@ -63,7 +63,7 @@ const UNSUPPORTED_REQUEST_REPLIES: [RegExp, string][] = [
   [/^(?:the )?(?:first|second|third|last|other) one$/i, 'Tap the one you mean on its card.'],
   [
     /^(?:create|add|make|start|new) (?:an? )?(?:new )?(?:project|board|folder|page)(?: called| named| for|:|$)/i,
-    'I can’t make projects, boards, folders or pages. You can start them in Projects and Notebook.',
+    "I can't make projects, boards, folders or pages. You can start them in Projects and Notebook.",
   ],
   [
     /^clear my (?:day|schedule|calendar|list)\b/i,
