@@ -46,7 +46,7 @@ export function Chip({
         style={[styles.content, onRemove && styles.removableContent]}
       >
         {icon && <Icon name={icon} size={15} color={foreground} />}
-        <Text variant="label" color={foreground} numberOfLines={1} style={styles.label}>
+        <Text variant="label" color={foreground} numberOfLines={2} style={styles.label}>
           {label}
         </Text>
         {count !== undefined && (

@@ -22,7 +22,13 @@ export function TabHeader({ title, label, actions }: TabHeaderProps): ReactEleme
   return (
     <View style={[styles.header, styles.tabHeader]}>
       <View style={styles.titles}>
-        <Text variant="overline" color="accent" numberOfLines={1} style={styles.label}>
+        <Text
+          variant="overline"
+          color="accent"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          style={styles.label}
+        >
           {label}
         </Text>
         <Text role="heading" variant="display" numberOfLines={1} maxFontSizeMultiplier={1.2}>
@@ -69,7 +75,12 @@ export function StackHeader({
           </Text>
         ) : null}
         {subtitle ? (
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+          >
             {subtitle}
           </Text>
         ) : null}

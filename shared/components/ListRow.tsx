@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ColorName } from '@/shared/constants/colors';
 import { GUTTER, Spacing } from '@/shared/constants/layout';
+import { useIsLargeText } from '@/shared/hooks/useIsLargeText';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -42,6 +43,7 @@ export function ListRow({
   ...touchableProps
 }: ListRowProps): ReactElement {
   const styles = useStyles();
+  const isValueBelow = useIsLargeText();
   const content = (
     <>
       {icon ? <Icon name={icon} color={color ?? 'textSecondary'} /> : leading}
@@ -55,8 +57,9 @@ export function ListRow({
               {subtitle}
             </Text>
           ) : null}
+          {value && isValueBelow ? <Text color={valueColor}>{value}</Text> : null}
         </View>
-        {value ? (
+        {value && !isValueBelow ? (
           <Text color={valueColor} align="right" numberOfLines={2} style={styles.value}>
             {value}
           </Text>

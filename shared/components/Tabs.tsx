@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { GUTTER, MIN_TOUCH_TARGET, Spacing } from '@/shared/constants/layout';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
 import type { Option } from './OptionSheet';
@@ -48,8 +48,18 @@ export function Tabs<Value extends string>({
   onSelect,
 }: TabsProps<Value>): ReactElement {
   const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  function revealTab({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    scrollViewRef.current?.scrollTo({
+      x: Math.max(0, layout.x - MIN_TOUCH_TARGET),
+      animated: false,
+    });
+  }
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
@@ -61,6 +71,7 @@ export function Tabs<Value extends string>({
           key={value}
           label={label}
           isSelected={value === selectedValue}
+          onLayout={value === selectedValue ? revealTab : undefined}
           onPress={() => onSelect(value)}
         />
       ))}

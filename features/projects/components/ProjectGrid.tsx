@@ -6,6 +6,7 @@ import type { ProjectTree } from '@/repositories/projectTree';
 import type { Folder, Project } from '@/shared/api/generated';
 import { GUTTER, Spacing } from '@/shared/constants/layout';
 import { useContentWidth } from '@/shared/hooks/useContentWidth';
+import { useIsLargeText } from '@/shared/hooks/useIsLargeText';
 import { useTargetSheet } from '@/shared/hooks/useTargetSheet';
 import { splitIntoChunks } from '@/shared/utils/collections';
 import { countProjects, getFolderContents, type FolderContents } from '../utils/folderContents';
@@ -16,8 +17,6 @@ import { ProjectMenu } from './ProjectMenu';
 
 const MIN_CARD_WIDTH = 156;
 const MAX_COLUMN_COUNT = 3;
-/** From this font scale on, cards widen with their text. */
-const LARGE_FONT_SCALE = 1.5;
 
 type GridRow = Folder | Project[];
 
@@ -37,9 +36,9 @@ export function ProjectGrid({
 }: ProjectGridProps): ReactElement {
   const navigation = useNavigation();
   const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const fittingCount = Math.floor(
-    (useContentWidth() - 2 * GUTTER) /
-      (MIN_CARD_WIDTH * (fontScale >= LARGE_FONT_SCALE ? fontScale : 1)),
+    (useContentWidth() - 2 * GUTTER) / (MIN_CARD_WIDTH * (isLargeText ? fontScale : 1)),
   );
   const columnCount = Math.max(1, Math.min(MAX_COLUMN_COUNT, fittingCount));
   const menu = useTargetSheet<string>();

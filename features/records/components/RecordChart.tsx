@@ -78,7 +78,7 @@ function ChartStack({
           isDisabled={selectedIndex === 0}
           onPress={() => selectIndex(selectedIndex - 1)}
         />
-        <View style={styles.grow}>{rangeControl}</View>
+        <View style={styles.range}>{rangeControl}</View>
         <IconButton
           icon="chevron-right"
           label="Next week"
@@ -148,6 +148,7 @@ const styles = StyleSheet.create({
   // The charts take only the height that they need, and scroll above the axis when they need more.
   scroller: { flexGrow: 0 },
   charts: { gap: Spacing.lg, paddingHorizontal: GUTTER, paddingTop: Spacing.sm },
+  range: { flex: 1 },
   controls: {
     flexDirection: 'row',
     alignItems: 'center',

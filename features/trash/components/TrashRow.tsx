@@ -9,6 +9,7 @@ import { IconButton } from '@/shared/components/IconButton';
 import { Text } from '@/shared/components/Text';
 import { CATEGORY_APPEARANCE } from '@/shared/constants/categoryAppearance';
 import { GUTTER, Spacing } from '@/shared/constants/layout';
+import { useIsLargeText } from '@/shared/hooks/useIsLargeText';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
 
 const WARNING_DAY_COUNT = 3;
@@ -25,13 +26,14 @@ interface TrashRowProps {
 
 export function TrashRow({ entry, onRestore, onDelete }: TrashRowProps): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { category, title, projectTitle, remainingDayCount } = entry;
   const { label } = CATEGORY_APPEARANCE[category];
   return (
     <View style={styles.row}>
       <CategoryIcon category={category} />
       <View style={styles.body}>
-        <View style={styles.labels}>
+        <View style={[styles.labels, isLargeText && styles.fullWidthLabels]}>
           <Text variant="bodyMedium" numberOfLines={2}>
             {title}
           </Text>
@@ -66,8 +68,10 @@ export function TrashRow({ entry, onRestore, onDelete }: TrashRowProps): ReactEl
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: Spacing.md, marginLeft: GUTTER },
   labels: { flex: 1, paddingVertical: Spacing.md, paddingRight: Spacing.sm },
+  fullWidthLabels: { minWidth: '100%' },
   body: {
     flex: 1,
+    flexWrap: 'wrap',
     flexDirection: 'row',
     alignItems: 'center',
     paddingRight: Spacing.xs,

@@ -59,7 +59,8 @@ export function TrashScreen(): ReactElement {
         actions={
           entries.length > 0 && (
             <Button
-              label="Empty Trash"
+              label="Empty"
+              accessibilityLabel="Empty Trash"
               variant="danger"
               onPress={() => deletionSheet.open(entries)}
             />
