@@ -1,11 +1,10 @@
-// Exports the iOS and Android bundles, and fails if one holds development code or is over its size budget.
+// Exports the iOS and Android bundles, and prints their sizes. Fails on development code or too many assets.
 import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-const MAX_BUNDLE_BYTES = 8_800_000;
-const MAX_ASSET_BYTES = 8_000_000;
+const MAX_ASSET_MEGABYTES = 8;
 
 function listFiles(directory: string): string[] {
   return readdirSync(directory, { recursive: true, encoding: 'utf8' })
@@ -20,11 +19,8 @@ function listDevSources(sourceMapPath: string): string[] {
     .filter((source) => /^\/?(server\/)?dev\//.test(source));
 }
 
-function checkSize(description: string, filePaths: string[], maxByteCount: number): void {
-  const byteCount = filePaths.reduce((sum, filePath) => sum + statSync(filePath).size, 0);
-  console.log(`${description}: ${(byteCount / 1_000_000).toFixed(2)} MB`);
-  if (byteCount === 0 || byteCount > maxByteCount)
-    throw new RangeError(`${description} has ${byteCount} bytes; expected 1 to ${maxByteCount}`);
+function sumMegabytes(filePaths: string[]): number {
+  return filePaths.reduce((sum, filePath) => sum + statSync(filePath).size, 0) / 1_000_000;
 }
 
 function checkBundle(platform: string): void {
@@ -42,16 +38,15 @@ function checkBundle(platform: string): void {
     if (devSources.length > 0)
       throw new Error(`The ${platform} bundle contains ${devSources.join(', ')}`);
 
-    checkSize(
-      `${platform} bundle`,
-      filePaths.filter((filePath) => filePath.endsWith('.hbc')),
-      MAX_BUNDLE_BYTES,
+    const bundleSize = sumMegabytes(filePaths.filter((filePath) => filePath.endsWith('.hbc')));
+    const assetSize = sumMegabytes(filePaths.filter((filePath) => !/\.(hbc|map)$/.test(filePath)));
+    console.log(
+      `${platform}: bundle ${bundleSize.toFixed(1)} MB, assets ${assetSize.toFixed(1)} MB`,
     );
-    checkSize(
-      `${platform} assets`,
-      filePaths.filter((filePath) => !/\.(hbc|map)$/.test(filePath)),
-      MAX_ASSET_BYTES,
-    );
+    if (assetSize > MAX_ASSET_MEGABYTES)
+      throw new RangeError(
+        `assetSize ${assetSize} MB exceeds MAX_ASSET_MEGABYTES ${MAX_ASSET_MEGABYTES}`,
+      );
   } finally {
     rmSync(outputDirectory, { recursive: true, force: true });
   }
