@@ -8,9 +8,10 @@ export function countJsonBytes(value: unknown): number {
 function exceedsDepth(value: unknown, remainingDepth: number): boolean {
   if (typeof value !== 'object' || value === null) return false;
   if (remainingDepth === 0) return true;
-  return Object.values(value)
-    .flat()
-    .some((child) => exceedsDepth(child, remainingDepth - 1));
+  const isTooDeep = (child: unknown): boolean => exceedsDepth(child, remainingDepth - 1);
+  return Object.values(value).some((child) =>
+    Array.isArray(child) ? child.some(isTooDeep) : isTooDeep(child),
+  );
 }
 
 /** Depth is checked first, because serializing or validating a very deep value overflows the stack. */
