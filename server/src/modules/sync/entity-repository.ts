@@ -13,13 +13,15 @@ export async function loadStoredEntities(
   entityIds: string[],
 ): Promise<StoredEntity[]> {
   const { table, entityJson } = ENTITY_SQL[entityType];
-  const ids = sql.param(entityIds);
+  // The limit forces one index lookup per id, also while a new account has no planner statistics.
   const { rows } = await executor.execute<StoredEntityRow>(sql`
-    select id as "entityId", revision::float8, ${entityJson}::json as fields, field_writes as "fieldWrites"
-    from ${table} where owner_id = ${ownerId} and id = any(${ids}::uuid[])
-    union all
-    select entity_id, revision::float8, null, '[]' from tombstones
-    where owner_id = ${ownerId} and entity_id = any(${ids}::uuid[]) and entity_type = ${entityType}`);
+    select stored.* from unnest(${sql.param([...new Set(entityIds)])}::uuid[]) as input_id, lateral (
+      select id as "entityId", revision::float8, ${entityJson}::json as fields, field_writes as "fieldWrites"
+      from ${table} where owner_id = ${ownerId} and id = input_id
+      union all
+      select entity_id, revision::float8, null, '[]' from tombstones
+      where owner_id = ${ownerId} and entity_id = input_id and entity_type = ${entityType}
+      limit 1) as stored`);
   return rows.map((row) => ({ ...row, entityType }));
 }
 

@@ -1,22 +1,19 @@
-import { and, eq, lt, sql } from 'drizzle-orm';
+import { lt, sql } from 'drizzle-orm';
 import type { Executor } from '../../db/database';
 import { processedMutations } from '../../db/tables/sync';
 import type { MutationResult } from './schemas';
 
-export function loadProcessedResults(
+export async function loadProcessedResults(
   executor: Executor,
   ownerId: string,
   mutationIds: string[],
 ): Promise<MutationResult[]> {
-  return executor
-    .select({ id: processedMutations.id, status: processedMutations.status })
-    .from(processedMutations)
-    .where(
-      and(
-        eq(processedMutations.ownerId, ownerId),
-        sql`${processedMutations.id} = any(${sql.param(mutationIds)}::uuid[])`,
-      ),
-    );
+  // The limit forces one index lookup per id; with `any`, the planner scans the account's history.
+  const { rows } = await executor.execute<MutationResult>(sql`
+    select id, status from unnest(${sql.param(mutationIds)}::uuid[]) as input_id, lateral (
+      select id, status from ${processedMutations}
+      where owner_id = ${ownerId} and id = input_id limit 1) as processed`);
+  return rows;
 }
 
 export async function saveProcessedResults(
