@@ -27,6 +27,7 @@ export default defineConfig({
   testDir: 'e2e',
   outputDir: `e2e/results/${API_PORT}`,
   fullyParallel: true,
+  workers: 2,
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: { timeout: 20_000 },
@@ -42,7 +43,12 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium() },
   },
   projects: [
-    { name: 'app', testIgnore: ['e2e/sync/**', 'e2e/screens/**'] },
+    {
+      name: 'app',
+      testIgnore: ['e2e/sync/**', 'e2e/screens/**'],
+      // On a busy machine, a tap aimed at a sheet that is sliding in can land on the next row.
+      use: { contextOptions: { reducedMotion: 'reduce' } },
+    },
     { name: 'sync', testDir: 'e2e/sync' },
     { name: 'screenshots', testDir: 'e2e/screens' },
   ],
