@@ -222,3 +222,13 @@ describe('the sender', () => {
     expect(await listTitles(owner, 'item')).toEqual(['Renew passport']);
   });
 });
+
+it('leaves the sender a to-do whose photo is still uploading', async () => {
+  const { owner, addCard, transferProject } = await createTransferFixture();
+  const body = { type: 'doc', content: [{ type: 'photo', attrs: { attachmentId: createId() } }] };
+  await addCard({ title: 'Flat', body });
+
+  await transferProject();
+
+  expect(await listTitles(owner, 'item')).toEqual(['Flat']);
+});

@@ -1,9 +1,9 @@
-import { createId, deriveId } from '@dayleaf/core';
+import { createId, deriveId, listAttachmentIds } from '@dayleaf/core';
 import { planTransfer } from '@dayleaf/core/sharing';
 import type { AppContext } from '../../context';
 import { applyServerChanges } from '../sync/server-changes';
 import type { SyncTransaction } from '../sync/sync-transaction';
-import { listReferencedAttachmentIds } from '../trash/attachment-references';
+import { findMissingAttachmentIds, listReferencedAttachmentIds } from '../trash/attachment-references';
 import { purgeWithDependents } from '../trash/purge-dependents';
 import { copyAttachments } from './copy-attachments';
 import { copyProjectRows, type MapId } from './copy-project-rows';
@@ -49,9 +49,13 @@ export async function moveProject(
     maxByteCount: config.ACCOUNT_STORAGE_BYTES,
   });
   await applyServerChanges(transaction, recipientId, copyProjectRows(project, plan, mapId));
+
+  // A photo that is still uploading exists only on the sender's device, so its to-do stays there too.
+  const missingIds = await findMissingAttachmentIds(executor, senderId, plan.movedItems);
+  const leavingItems = plan.movedItems.filter((item) => !listAttachmentIds(item.body).some((id) => missingIds.includes(id)));
   await purgeWithDependents(transaction, senderId, [
     { entityType: 'project', entityIds: [project.id] },
-    { entityType: 'item', entityIds: plan.movedItems.map((item) => item.id) },
+    { entityType: 'item', entityIds: leavingItems.map((item) => item.id) },
   ]);
   return mapId(project.id);
 }

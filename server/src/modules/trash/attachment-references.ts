@@ -66,15 +66,15 @@ export async function deleteUnreferencedAttachments(
 }
 
 /**
- * Returns the attachments that `mutations` reference and the server lacks. They may have been
+ * Returns the attachments that `sources` reference and the server lacks. They may have been
  * purged while the device was offline, and the device uploads again those that it still has.
  */
 export async function findMissingAttachmentIds(
   executor: Executor,
   ownerId: string,
-  mutations: object[],
+  sources: object[],
 ): Promise<string[]> {
-  const attachmentIds = JSON.stringify(mutations).match(ATTACHMENT_ID_PATTERN);
+  const attachmentIds = JSON.stringify(sources).match(ATTACHMENT_ID_PATTERN);
   if (!attachmentIds) return [];
   const ids = sql`${sql.param(attachmentIds)}::uuid[]`;
   return selectIds(
