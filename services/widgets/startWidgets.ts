@@ -33,7 +33,7 @@ export function startWidgets(
     return loadWidgetSources(activeSession.database, today, timeZone);
   }
 
-  async function refresh(sessionState: SessionState): Promise<void> {
+  async function refreshWidgets(sessionState: SessionState): Promise<void> {
     const timeline = createWidgetTimeline(await loadSources(sessionState));
     // iOS rations the reloads of a widget.
     if (dequal(timeline, publishedTimeline)) return;
@@ -46,7 +46,7 @@ export function startWidgets(
     crashReporter,
     throttleMs: THROTTLE_MS,
     throttlesLocalEdits: true,
-    refresh,
+    refresh: refreshWidgets,
   });
   widgets.setRefreshListener(loop.runNow);
   return loop;
