@@ -118,6 +118,7 @@ describe('alarms', () => {
   it("cancels an account's alarms on sign-out", async () => {
     const device = await startDevice();
     await createReminder(device);
+    expect(device.scheduler.scheduledAlarms.size).toBe(1);
 
     await device.sessionManager.signOut(device.accountId);
 

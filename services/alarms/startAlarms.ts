@@ -27,7 +27,7 @@ export function startAlarms(
     scheduler.requestPermissions().then(refreshAlarms).catch(crashReporter.reportError);
   }
 
-  async function refreshAlarms({ savedAccounts }: SessionState): Promise<void> {
+  async function reconcileSavedAccounts({ savedAccounts }: SessionState): Promise<void> {
     const accountStores = await Promise.all(
       savedAccounts.map(async ({ account }) => ({
         account,
@@ -57,7 +57,7 @@ export function startAlarms(
     crashReporter,
     throttleMs: THROTTLE_MS,
     throttlesLocalEdits: false,
-    refresh: refreshAlarms,
+    refresh: reconcileSavedAccounts,
   });
   return { refreshAlarms };
 }
