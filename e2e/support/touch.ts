@@ -7,6 +7,8 @@ export interface Point {
 }
 
 const FRAME_MS = 16;
+/** Chromium takes a tap this soon after a drag as stopping its fling, and sends no click. */
+const FLING_MS = 1000;
 export const LONG_PRESS_MS = 700;
 
 export async function getCenter(locator: Locator): Promise<Point> {
@@ -50,6 +52,7 @@ export async function dragByTouch(page: Page, start: Point, end: Point, { holdMs
   await page.waitForTimeout(holdMs);
   await touch.moveFingers([end]);
   await touch.releaseFingers();
+  await page.waitForTimeout(FLING_MS);
 }
 
 export async function swipeHorizontally(locator: Locator, distance: number) {
