@@ -185,6 +185,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   closing: { pointerEvents: 'none' },
   fixedContent: { flex: 1 },
-  title: { paddingHorizontal: GUTTER, paddingBottom: Spacing.md },
+  title: { paddingHorizontal: GUTTER, marginBottom: Spacing.md },
   body: { gap: Spacing.lg, paddingHorizontal: GUTTER },
 }));
