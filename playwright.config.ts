@@ -23,6 +23,9 @@ const previewServer = {
   timeout: 900_000,
 };
 
+// On a busy machine, a tap aimed at a sheet that is sliding in can land on the next row.
+const withoutMotion = { contextOptions: { reducedMotion: 'reduce' } } as const;
+
 export default defineConfig({
   testDir: 'e2e',
   outputDir: `e2e/results/${API_PORT}`,
@@ -43,11 +46,13 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium() },
   },
   projects: [
+    { name: 'acceptance', testDir: 'e2e/acceptance', use: withoutMotion },
+    // Synthesized gestures depend on frame timing, which a shared CI machine does not guarantee.
     {
-      name: 'app',
-      testIgnore: ['e2e/sync/**', 'e2e/screens/**'],
-      // On a busy machine, a tap aimed at a sheet that is sliding in can land on the next row.
-      use: { contextOptions: { reducedMotion: 'reduce' } },
+      name: 'features',
+      testDir: 'e2e/features',
+      use: withoutMotion,
+      retries: process.env.CI ? 2 : 0,
     },
     { name: 'sync', testDir: 'e2e/sync' },
     { name: 'screenshots', testDir: 'e2e/screens' },

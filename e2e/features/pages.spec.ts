@@ -200,6 +200,7 @@ test('a swipe turns to the next page on the shelf', async ({ openDevice }) => {
   const page = await openDevice(session, { path: SHELF_PATH });
   await getButton(page, 'Shelf options').tap();
   await page.getByRole('radio', { name: 'One at a time' }).tap();
+  await expect(page.getByText('1 of 2')).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();
 
   await swipeHorizontally(page.getByRole('button', { name: 'Newer' }), -280);
