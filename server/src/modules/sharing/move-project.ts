@@ -3,7 +3,10 @@ import { planTransfer } from '@dayleaf/core/sharing';
 import type { AppContext } from '../../context';
 import { applyServerChanges } from '../sync/server-changes';
 import type { SyncTransaction } from '../sync/sync-transaction';
-import { findMissingAttachmentIds, listReferencedAttachmentIds } from '../trash/attachment-references';
+import {
+  findMissingAttachmentIds,
+  listReferencedAttachmentIds,
+} from '../trash/attachment-references';
 import { purgeWithDependents } from '../trash/purge-dependents';
 import { copyAttachments } from './copy-attachments';
 import { copyProjectRows, type MapId } from './copy-project-rows';
@@ -52,7 +55,9 @@ export async function moveProject(
 
   // A photo that is still uploading exists only on the sender's device, so its to-do stays there too.
   const missingIds = await findMissingAttachmentIds(executor, senderId, plan.movedItems);
-  const leavingItems = plan.movedItems.filter((item) => !listAttachmentIds(item.body).some((id) => missingIds.includes(id)));
+  const leavingItems = plan.movedItems.filter(
+    (item) => !listAttachmentIds(item.body).some((id) => missingIds.includes(id)),
+  );
   await purgeWithDependents(transaction, senderId, [
     { entityType: 'project', entityIds: [project.id] },
     { entityType: 'item', entityIds: leavingItems.map((item) => item.id) },
