@@ -1,3 +1,7 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+const config = getDefaultConfig(__dirname);
+// A DOM component is cached with its absolute path, so two checkouts must not share a cache entry.
+config.cacheVersion = __dirname;
+
+module.exports = config;
